@@ -1,0 +1,39 @@
+import type { Services } from "@/platform";
+import { bindSocket } from "@/platform/socketConnection";
+
+import { fileStorage, sharing, uploadFile } from "./files";
+import { layout } from "./layout";
+import { PaperMenu } from "./PaperMenu";
+
+const TOKEN_KEY = "asimon.dev.token";
+
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    fetch: (request) => fetch(request),
+    uploadFile,
+    // A browser cannot set headers on the handshake.
+    openSocket: (options) =>
+      bindSocket(
+        new WebSocket(`${options.url}?token=${encodeURIComponent(options.token)}`),
+        options,
+      ),
+    tokenStorage: {
+      getToken: async () => localStorage.getItem(TOKEN_KEY),
+      setToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
+      deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+    },
+    fileStorage,
+    sharing,
+    googleSignIn: {
+      isConfigured: true,
+      requestIdToken: async () => {
+        const response = await fetch(`${apiUrl}/dev/google-id-token`, { method: "POST" });
+        const { idToken }: { idToken: string } = await response.json();
+        return idToken;
+      },
+    },
+    layout,
+    Menu: PaperMenu,
+  };
+}

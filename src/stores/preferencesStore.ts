@@ -1,0 +1,41 @@
+import { getLocales } from "expo-localization";
+
+import type { UiLanguage } from "@/constants/languages";
+import type { TopicId } from "@/constants/topics";
+
+import { createPersistedStore } from "./persistedStore";
+
+interface PreferencesState {
+  uiLanguage: UiLanguage;
+  topics: TopicId[];
+  translationsOn: boolean;
+  isAgeConfirmed: boolean;
+  isOnboardingComplete: boolean;
+  setUiLanguage: (uiLanguage: UiLanguage) => void;
+  setTopics: (topics: TopicId[]) => void;
+  setTranslationsOn: (translationsOn: boolean) => void;
+  confirmAge: () => void;
+  completeOnboarding: () => void;
+}
+
+export function getDeviceLanguage(): UiLanguage {
+  const { languageCode } = getLocales()[0];
+  // Android may report Hebrew by its former ISO 639 code, "iw".
+  return languageCode === "he" || languageCode === "iw" ? "he" : "en";
+}
+
+export const usePreferencesStore = createPersistedStore<PreferencesState>(
+  { name: "preferences" },
+  (set) => ({
+    uiLanguage: getDeviceLanguage(),
+    topics: [],
+    translationsOn: false,
+    isAgeConfirmed: false,
+    isOnboardingComplete: false,
+    setUiLanguage: (uiLanguage) => set({ uiLanguage }),
+    setTopics: (topics) => set({ topics }),
+    setTranslationsOn: (translationsOn) => set({ translationsOn }),
+    confirmAge: () => set({ isAgeConfirmed: true }),
+    completeOnboarding: () => set({ isOnboardingComplete: true }),
+  }),
+);
