@@ -1,0 +1,6 @@
+import { defineMessages } from "../defineMessages";
+
+export const article = defineMessages({
+  en: {},
+  he: {},
+});

@@ -1,0 +1,6 @@
+import { defineMessages } from "../defineMessages";
+
+export const speech = defineMessages({
+  en: {},
+  he: {},
+});
