@@ -103,6 +103,11 @@ describe("Apertium", () => {
     },
   );
 
+  it("translates the text that follows a U+FFFF noncharacter", async () => {
+    const [translation] = await translator.translateTexts(["Le chat \uFFFFdort."], "fr", "en");
+    expect(translation).toBe("The cat sleeps.");
+  });
+
   it("rejects Hebrew as a target", async () => {
     const result = translator.translateTexts(["Le chat"], "fr", "he");
     await expect(result).rejects.toThrow("no installed modes from fr to he");

@@ -6,6 +6,9 @@ import { createTemporaryDirectory } from "./temporaryDirectory.ts";
 
 // Each function returns the path of a file that is deleted when the current test finishes.
 
+// Flite adds about 0.2 seconds of silence of its own between phrases.
+const PAUSE_SECONDS = 0.3;
+
 const ENCODER_ARGUMENTS = {
   m4a: ["-c:a", "aac", "-ar", "44100", "-ac", "2", "-f", "ipod"],
   // A browser's MediaRecorder writes a live stream, which has no duration field.
@@ -28,7 +31,8 @@ async function renderAudio(filterGraph, format) {
 /** Speaks English `phrases` (letters and spaces only) with ffmpeg's Flite voice, with pauses. */
 export function createSpeechAudio(phrases, { format = "m4a" } = {}) {
   const sources = phrases.map(
-    (phrase, index) => `flite=text='${phrase}':voice=slt,apad=pad_dur=1[phrase${index}];`,
+    (phrase, index) =>
+      `flite=text='${phrase}':voice=slt,apad=pad_dur=${PAUSE_SECONDS}[phrase${index}];`,
   );
   const labels = phrases.map((_phrase, index) => `[phrase${index}]`);
   const concatenation = `concat=n=${phrases.length}:v=0:a=1`;

@@ -3,9 +3,18 @@ import { probeProgram, runProgram } from "../programs.ts";
 import type { Recognizer } from "./recognizer.ts";
 
 const COMMAND = "pocketsphinx_continuous";
+// In 10 ms frames. The default of 50 merges the sentences of a fluent speaker into one phrase.
+const MIN_PAUSE_FRAME_COUNT = 30;
 
 function buildArguments(audioPath: string): string[] {
-  return ["-infile", audioPath, "-logfn", devNull];
+  return [
+    "-infile",
+    audioPath,
+    "-vad_postspeech",
+    String(MIN_PAUSE_FRAME_COUNT),
+    "-logfn",
+    devNull,
+  ];
 }
 
 /** Decodes an empty input, which fails unless both the program and its model are installed. */

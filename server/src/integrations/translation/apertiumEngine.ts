@@ -4,6 +4,8 @@ import { probeProgram, runProgram, withTemporaryDirectory } from "../programs.ts
 import type { TranslationEngine } from "./translationEngine.ts";
 
 const TARGET_LANGUAGE = "en";
+// Apertium reads this noncharacter as the end of input and exits 0 with truncated output.
+const END_OF_INPUT = "\uFFFF";
 
 interface ModeChain {
   source: string;
@@ -30,7 +32,7 @@ async function listInstalledChains(): Promise<ModeChain[]> {
 function applyModes(text: string, modes: string[], signal: AbortSignal): Promise<string> {
   return withTemporaryDirectory(async (directory) => {
     let inputPath = path.join(directory, "source.txt");
-    await writeFile(inputPath, text);
+    await writeFile(inputPath, text.replaceAll(END_OF_INPUT, ""));
     for (const mode of modes) {
       const outputPath = path.join(directory, `${mode}.txt`);
       // The txt format escapes reserved characters; -u omits the markers on unknown words.
