@@ -50,12 +50,15 @@ export function isolateText(text: string, sentenceDirection: Direction): string 
 }
 
 /**
- * Prefixes LRM or RLM to each paragraph of `text` whose first letter disagrees with `direction`.
- * Android ignores `writingDirection` and takes a paragraph's direction from its first letter.
+ * Returns the LRM or RLM that gives `paragraph` the base `direction`, or "" when its first letter
+ * already does. Android ignores `writingDirection` and uses the first strong character.
  */
+export function getDirectionMark(paragraph: string, direction: Direction): string {
+  const firstDirection = getWordDirections(paragraph)[0] ?? "ltr";
+  return firstDirection === direction ? "" : DIRECTION_MARKS[direction];
+}
+
+/** Prefixes each paragraph of `text` with its `getDirectionMark`. */
 export function addDirectionMarks(text: string, direction: Direction): string {
-  return text.replace(/^.+$/gm, (paragraph) => {
-    const firstDirection = getWordDirections(paragraph)[0] ?? "ltr";
-    return firstDirection === direction ? paragraph : DIRECTION_MARKS[direction] + paragraph;
-  });
+  return text.replace(/^.+$/gm, (paragraph) => getDirectionMark(paragraph, direction) + paragraph);
 }

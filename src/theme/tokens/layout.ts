@@ -19,6 +19,7 @@ export const sizes = {
   compactButton: 36,
   pillTab: 40,
   header: 56,
+  tabBar: 56,
   readingColumn: 600,
   hairline: 1,
 } as const;

@@ -29,6 +29,7 @@ const TYPE_ROLES = {
   bodyStrong: { font: "semibold", fontSize: 16, lineHeight: 24 },
   secondary: { font: "regular", fontSize: 14, lineHeight: 20 },
   secondaryStrong: { font: "semibold", fontSize: 14, lineHeight: 20 },
+  chip: { font: "semibold", fontSize: 13, lineHeight: 18 },
   caption: { font: "medium", fontSize: 12, lineHeight: 16 },
   captionStrong: { font: "semibold", fontSize: 12, lineHeight: 16 },
   label: { font: "semibold", fontSize: 12, lineHeight: 16 },

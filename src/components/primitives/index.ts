@@ -1,0 +1,11 @@
+export { AppButton } from "./AppButton";
+export { AppIcon } from "./AppIcon";
+export { AppIconButton } from "./AppIconButton";
+export { AppPressable } from "./AppPressable";
+export { AppSpinner } from "./AppSpinner";
+export { AppSwitch } from "./AppSwitch";
+export { AppText } from "./AppText";
+export { AppTextInput } from "./AppTextInput";
+export { CharacterCounter } from "./CharacterCounter";
+export { DirectionView, useLayoutDirection } from "./DirectionView";
+export { RichText } from "./RichText";

@@ -1,0 +1,93 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { Snackbar } from "react-native-paper";
+
+import { AppText } from "@/components/primitives";
+import { radii, sizes, spacing } from "@/theme";
+
+interface SnackbarAction {
+  label: string;
+  onPress: () => void;
+}
+
+type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+
+export function useSnackbar(): ShowSnackbar {
+  const showSnackbar = useContext(SnackbarContext);
+  if (!showSnackbar) throw new Error("useSnackbar requires a FeedbackProvider ancestor");
+  return showSnackbar;
+}
+
+interface SnackbarState {
+  id: number;
+  message: string;
+  action?: SnackbarAction;
+  isVisible: boolean;
+}
+
+interface SnackbarProviderProps {
+  children: ReactNode;
+}
+
+export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElement {
+  const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+
+  const showSnackbar = useCallback<ShowSnackbar>((message, action) => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setSnackbar((previous) => ({ id: (previous?.id ?? 0) + 1, message, action, isVisible: true }));
+  }, []);
+
+  function hideSnackbar(): void {
+    setSnackbar((current) => current && { ...current, isVisible: false });
+  }
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      {snackbar && (
+        <KeyboardStickyView style={styles.overlay}>
+          <Snackbar
+            // A new key restarts the timer for each message.
+            key={snackbar.id}
+            visible={snackbar.isVisible}
+            action={snackbar.action}
+            duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+            onDismiss={hideSnackbar}
+            // showSnackbar announces the message; a live region would repeat it on Android.
+            accessibilityLiveRegion="none"
+            wrapperStyle={styles.wrapper}
+            style={styles.snackbar}
+          >
+            <AppText variant="secondary" color="inverseOnSurface" role="status">
+              {snackbar.message}
+            </AppText>
+          </Snackbar>
+        </KeyboardStickyView>
+      )}
+    </SnackbarContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  // Clears the tab bar or a footer button.
+  wrapper: {
+    bottom: sizes.button + spacing.lg,
+    maxWidth: sizes.readingColumn,
+    alignSelf: "center",
+  },
+  snackbar: { borderRadius: radii.card },
+});

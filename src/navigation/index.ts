@@ -1,0 +1,8 @@
+// RootNavigator is not exported here: it imports the screens, which import this module.
+export { navigationRef } from "./navigationRef";
+export {
+  useAppNavigation,
+  type AppNavigation,
+  type RootStackParamList,
+  type ScreenProps,
+} from "./routes";
