@@ -1,0 +1,50 @@
+import { z } from "zod";
+import { ApiError } from "./errors.ts";
+
+export const PAGE_SIZE = 20;
+
+export const cursorSchema = z.base64url().max(4096);
+export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
+
+/** Keyset positions. The lower bound excludes the year 0, which PostgreSQL rejects. */
+export const sequencePositionSchema = z.int().min(0);
+export const timePositionSchema = z.iso.datetime({ offset: true }).refine((time) => time >= "1970");
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export function encodeCursor(position: unknown): string {
+  return Buffer.from(JSON.stringify(position)).toString("base64url");
+}
+
+/** Returns the position in `cursor`, or null for the first page. */
+export function decodeCursor<Position>(
+  positionSchema: z.ZodType<Position>,
+  cursor: string | undefined,
+): Position | null {
+  if (!cursor) return null;
+  try {
+    return positionSchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
+  } catch {
+    throw new ApiError("invalid_request", "cursor must be a nextCursor value from this route");
+  }
+}
+
+/** Builds a page from rows that were selected with `LIMIT pageSize + 1`. */
+export function createPage<Item>(
+  rows: Item[],
+  getPosition: (item: Item) => unknown,
+  pageSize: number = PAGE_SIZE,
+): Page<Item> {
+  const items = rows.slice(0, pageSize);
+  const lastItem = rows.length > pageSize ? items.at(-1) : undefined;
+  return { items, nextCursor: lastItem === undefined ? null : encodeCursor(getPosition(lastItem)) };
+}
