@@ -1,0 +1,83 @@
+import sql, { raw, type Sql } from "sql-template-tag";
+import type { Queryable } from "../../database/database.ts";
+import {
+  hasDiscussionAccess,
+  isArticlePublic,
+  isReplyVisible,
+  isThreadVisible,
+  selectAccessInsightId,
+  type ViewerId,
+} from "../../database/visibility.ts";
+import { createPage, PAGE_SIZE } from "../../http/pagination.ts";
+import { selectInsightCount } from "../articles/queries.ts";
+import { selectViewerInsight } from "../insights/queries.ts";
+import { selectAuthor } from "../me/queries.ts";
+import { selectReplies } from "../replies/queries.ts";
+import type { Reply } from "../replies/schemas.ts";
+import type { Discussion, Thread } from "./schemas.ts";
+
+const REPLY_PREVIEW_SIZE = 3;
+
+export type ThreadRow = Omit<Thread, "replies"> & { replies?: Reply[] | null };
+
+interface DiscussionRow extends Omit<Discussion, "items" | "nextCursor"> {
+  viewerThreads: ThreadRow[] | null;
+  otherThreads: ThreadRow[] | null;
+}
+
+/** The columns of a `Thread` without its replies, from the insights row `i`. */
+export function listThreadColumns(viewerId: ViewerId): Sql {
+  const isShown = sql`(i.status = 'posted' OR (i.status = 'pending' AND i.user_id = ${viewerId}))`;
+  return sql`i.id, i.sequence_number AS "sequenceNumber", i.created_at AS "createdAt",
+    CASE WHEN ${isShown} OR i.status IN ('withdrawn', 'removed') THEN i.status ELSE 'hidden' END
+      AS status,
+    CASE WHEN ${isShown} THEN i.text END AS text,
+    CASE WHEN ${isShown} THEN ${selectAuthor(sql`i.user_id`)} END AS author`;
+}
+
+/** Yields a JSON array of the threads that match `condition`, newest first, or NULL for none. */
+function selectThreads(viewerId: string, condition: Sql): Sql {
+  const replies = selectReplies(viewerId, sql`i.id`, 0, REPLY_PREVIEW_SIZE + 1);
+  return sql`(SELECT json_agg(thread) FROM (
+    SELECT ${listThreadColumns(viewerId)}, (SELECT json_agg(reply) FROM (${replies}) reply) AS replies
+    FROM insights i WHERE ${condition}
+    ORDER BY i.sequence_number DESC LIMIT ${raw(String(PAGE_SIZE + 1))}
+  ) thread)`;
+}
+
+export function createThread({ replies, ...insight }: ThreadRow): Thread {
+  const replyPage = createPage(replies ?? [], (reply) => reply.sequenceNumber, REPLY_PREVIEW_SIZE);
+  return { ...insight, replies: replyPage };
+}
+
+/** Returns undefined when the viewer has no access. `position` is null for the first page. */
+export async function findDiscussion(
+  database: Queryable,
+  viewerId: string,
+  articleId: string,
+  position: number | null,
+): Promise<Discussion | undefined> {
+  const isViewerThread = sql`i.id = access.id AND ${position === null}`;
+  // A placeholder is listed only for the sake of the replies under it.
+  const isOtherThread = sql`i.article_id = a.id AND i.id IS DISTINCT FROM access.id
+    AND i.sequence_number < ${position ?? Number.MAX_SAFE_INTEGER}
+    AND ${isThreadVisible(viewerId, "i")}
+    AND (i.status = 'posted' OR EXISTS (
+      SELECT FROM replies r WHERE r.insight_id = i.id AND ${isReplyVisible(viewerId, "r")} OFFSET 0))`;
+
+  const row = await database.queryRow<DiscussionRow>(sql`
+    SELECT ${selectViewerInsight(viewerId, sql`a.id`)} AS "viewerInsight",
+      ${selectInsightCount(viewerId, sql`a.id`)} AS "insightCount",
+      EXISTS (SELECT FROM discussion_follows WHERE follower_id = ${viewerId} AND article_id = a.id)
+        AS "isFollowing",
+      access.id IS NOT NULL AND ${isArticlePublic(viewerId, "a")} AS "canReply",
+      ${selectThreads(viewerId, isViewerThread)} AS "viewerThreads",
+      ${selectThreads(viewerId, isOtherThread)} AS "otherThreads"
+    FROM articles a LEFT JOIN LATERAL ${selectAccessInsightId(viewerId, sql`a.id`)} access ON true
+    WHERE a.id = ${articleId} AND ${hasDiscussionAccess(viewerId, "a")}`);
+  if (!row) return undefined;
+
+  const { viewerThreads, otherThreads, ...summary } = row;
+  const { items, nextCursor } = createPage(otherThreads ?? [], (thread) => thread.sequenceNumber);
+  return { ...summary, items: [...(viewerThreads ?? []), ...items].map(createThread), nextCursor };
+}
