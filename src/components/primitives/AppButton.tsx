@@ -68,7 +68,7 @@ export function AppButton({
       {...props}
       feedback="fade"
       disabled={disabled || loading}
-      style={[styles.touchTarget, style]}
+      style={[styles.touchTarget, compact && styles.compactTouchTarget, style]}
     >
       <View
         style={[
@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     justifyContent: "center",
   },
+  compactTouchTarget: { flexShrink: 1 },
   pill: {
     minHeight: sizes.button,
     flexDirection: "row",

@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
-import { Switch } from "react-native-paper";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+
+import { createStyles, durationsMs, radii, sizes } from "@/theme";
+
+import { AppPressable } from "./AppPressable";
+import { useLayoutDirection } from "./DirectionView";
 
 interface AppSwitchProps {
   /** The localized accessibility label. */
@@ -9,6 +15,54 @@ interface AppSwitchProps {
   disabled?: boolean;
 }
 
-export function AppSwitch({ label, ...props }: AppSwitchProps): ReactElement {
-  return <Switch aria-label={label} hitSlop={12} {...props} />;
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 3;
+
+/** The native switch is under 44 points high, and on Android its track cannot match this theme. */
+export function AppSwitch({
+  label,
+  value,
+  onValueChange,
+  disabled = false,
+}: AppSwitchProps): ReactElement {
+  const styles = useStyles();
+  const travel = useLayoutDirection() === "rtl" ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? travel : 0, { duration: durationsMs.short }) }],
+  }));
+
+  return (
+    <AppPressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      feedback="fade"
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+      style={[styles.touchTarget, disabled && styles.disabled]}
+    >
+      <View style={[styles.track, value && styles.checkedTrack]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </AppPressable>
+  );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  disabled: { opacity: 0.5 },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

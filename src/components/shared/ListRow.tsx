@@ -35,7 +35,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const content = (
     <>
-      {leading}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
       {icon && (
         <AppIcon name={icon} size={22} color={isDestructive ? "error" : "onSurfaceVariant"} />
       )}
@@ -80,9 +80,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  leading: { paddingVertical: spacing.md },
+  text: { flex: 1, paddingVertical: spacing.md },
   trailing: { maxWidth: "50%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
   value: { flexShrink: 1 },
 });

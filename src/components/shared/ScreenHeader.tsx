@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  title: { flex: 1 },
-  actions: { maxWidth: "60%", flexDirection: "row", alignItems: "center" },
+  title: { flex: 1, minWidth: 96 },
+  actions: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
 });

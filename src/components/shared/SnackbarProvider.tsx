@@ -6,11 +6,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from "react";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Snackbar } from "react-native-paper";
 
-import { AppText } from "@/components/primitives";
+import { AppPressable, AppText } from "@/components/primitives";
 import { radii, sizes, spacing } from "@/theme";
 
 interface SnackbarAction {
@@ -54,6 +54,11 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
     setSnackbar((current) => current && { ...current, isVisible: false });
   }
 
+  function runAction(): void {
+    hideSnackbar();
+    snackbar?.action?.onPress();
+  }
+
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
@@ -63,17 +68,31 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
             // A new key restarts the timer for each message.
             key={snackbar.id}
             visible={snackbar.isVisible}
-            action={snackbar.action}
             duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={hideSnackbar}
             // showSnackbar announces the message; a live region would repeat it on Android.
             accessibilityLiveRegion="none"
             wrapperStyle={styles.wrapper}
+            contentStyle={styles.content}
             style={styles.snackbar}
           >
-            <AppText variant="secondary" color="inverseOnSurface" role="status">
-              {snackbar.message}
-            </AppText>
+            <View style={styles.row}>
+              <AppText
+                variant="secondary"
+                color="inverseOnSurface"
+                role="status"
+                style={styles.message}
+              >
+                {snackbar.message}
+              </AppText>
+              {snackbar.action && (
+                <AppPressable feedback="fade" onPress={runAction} style={styles.action}>
+                  <AppText variant="secondaryStrong" color="inversePrimary" align="center">
+                    {snackbar.action.label}
+                  </AppText>
+                </AppPressable>
+              )}
+            </View>
           </Snackbar>
         </KeyboardStickyView>
       )}
@@ -82,12 +101,16 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  overlay: { ...StyleSheet.absoluteFill, overflow: "hidden", pointerEvents: "box-none" },
   // Clears the tab bar or a footer button.
   wrapper: {
-    bottom: sizes.button + spacing.lg,
+    bottom: sizes.button + spacing.xl,
     maxWidth: sizes.readingColumn,
     alignSelf: "center",
   },
   snackbar: { borderRadius: radii.card },
+  content: { marginVertical: 0 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  message: { flex: 1, paddingVertical: 14 },
+  action: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: "center" },
 });

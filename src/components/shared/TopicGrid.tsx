@@ -18,7 +18,7 @@ interface TopicGridProps {
 const GAP = 10;
 // The width of the longest topic name at the default text size, and an option's padding and border.
 const LABEL_WIDTH = 80;
-const OPTION_INSET = 26;
+const OPTION_INSET = 18;
 const MAX_COLUMN_COUNT = 4;
 
 function getRows(windowWidth: number, fontScale: number): TopicId[][] {

@@ -16,7 +16,7 @@ export const onboarding = defineMessages({
     rulesLink: "Community rules",
     underageTitle: "See you when you're 16",
     underageMessage:
-      "Thanks for being honest. Asimon isn't open to you just yet, but the ideas will keep. Stay curious.",
+      "Thanks for being honest. Asimon isn't open to you just yet, but the ideas will keep.",
     topicsTitle: "What are you curious about?",
     topicsMessage: "Pick at least one. You can change this later.",
     start: "Start reading",
