@@ -1,4 +1,4 @@
-const DEV_API_PORT = 3000;
+export const DEV_API_PORT = 3000;
 
 /** The dev server runs on the machine that served the bundle. */
 export function getDevApiUrl(bundleUrl: string): string {
