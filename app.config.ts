@@ -59,7 +59,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
-      monochromeImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon-monochrome.png",
       backgroundColor: "#02756F",
     },
     // A backup would copy drafts and the cached journal to a third party.

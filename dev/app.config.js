@@ -13,5 +13,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ["ios", "android", "web"],
-  web: { bundler: "metro", output: "single" },
+  web: { bundler: "metro", output: "single", favicon: "../assets/favicon.png" },
 };

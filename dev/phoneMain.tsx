@@ -5,7 +5,11 @@ import { App } from "@/App";
 import { createNativeServices } from "@/platform/native/nativeServices";
 
 import { getDevApiUrl } from "./apiAddress";
+import { createFakeBackend } from "./fakeBackend";
 
-const services = createNativeServices(getDevApiUrl(`http://${Constants.expoConfig?.hostUri}`));
+const services = {
+  ...createNativeServices(getDevApiUrl(`http://${Constants.expoConfig?.hostUri}`)),
+  ...(process.env.EXPO_PUBLIC_FAKE_API === "1" && createFakeBackend().services),
+};
 
 registerRootComponent(() => <App services={services} />);

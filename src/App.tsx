@@ -1,29 +1,62 @@
-import { useEffect, useState, type ReactElement } from "react";
-import { Text } from "react-native";
+import { QueryClientProvider } from "@tanstack/react-query";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, type ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { provideServices, type Services } from "@/platform";
-import { applyLayoutDirection } from "@/platform/layoutDirection";
-import { hydrateStores } from "@/stores/persistedStore";
+import { queryClient } from "@/api";
+import { FeedbackProvider } from "@/components/shared";
+import { SettingsSyncRunner } from "@/features/account/SettingsSyncRunner";
+import { ReadEventUploader } from "@/features/article/ReadEventUploader";
+import { DraftSyncRunner } from "@/features/composer/DraftSyncRunner";
+import { WriteQueueRunner } from "@/features/writeQueue/WriteQueueRunner";
+import { I18nProvider } from "@/i18n";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import type { Services } from "@/platform";
 import { usePreferencesStore } from "@/stores/preferencesStore";
+import { AppThemeProvider } from "@/theme";
+
+import { useAppStartup } from "./useAppStartup";
+
+void SplashScreen.preventAutoHideAsync();
 
 interface AppProps {
   services: Services;
 }
 
 export function App({ services }: AppProps): ReactElement | null {
-  const [isReady, setIsReady] = useState(false);
+  const isReady = useAppStartup(services);
   const uiLanguage = usePreferencesStore((state) => state.uiLanguage);
 
   useEffect(() => {
-    provideServices(services);
-    void hydrateStores().then(() => setIsReady(true));
-  }, [services]);
-
-  useEffect(() => {
     if (isReady) {
-      void applyLayoutDirection(services.layout, uiLanguage === "he" ? "rtl" : "ltr");
+      SplashScreen.hide();
     }
-  }, [isReady, services, uiLanguage]);
+  }, [isReady]);
 
-  return isReady ? <Text>Asimon</Text> : null;
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <SafeAreaProvider>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <I18nProvider language={uiLanguage}>
+              <AppThemeProvider>
+                <FeedbackProvider>
+                  <RootNavigator />
+                  <WriteQueueRunner />
+                  <ReadEventUploader />
+                  <DraftSyncRunner />
+                  <SettingsSyncRunner />
+                </FeedbackProvider>
+              </AppThemeProvider>
+            </I18nProvider>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  );
 }

@@ -9,17 +9,18 @@ export function PaperMenu({ items, accessibilityLabel, children }: MenuProps): R
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
+  const anchor = (
+    <Pressable role="button" aria-label={accessibilityLabel} onPress={() => setIsOpen(true)}>
+      {children}
+    </Pressable>
+  );
+
+  // Paper's Menu focuses its anchor when it mounts closed.
+  if (!isOpen) {
+    return anchor;
+  }
   return (
-    <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
-      anchorPosition="bottom"
-      anchor={
-        <Pressable role="button" aria-label={accessibilityLabel} onPress={() => setIsOpen(true)}>
-          {children}
-        </Pressable>
-      }
-    >
+    <Menu visible onDismiss={() => setIsOpen(false)} anchorPosition="bottom" anchor={anchor}>
       {items.map((item) => (
         <Menu.Item
           key={item.id}

@@ -1,4 +1,5 @@
 import type { Services } from "@/platform";
+import { createReachability } from "@/platform/reachability";
 import { bindSocket } from "@/platform/socketConnection";
 
 import { fileStorage, sharing, uploadFile } from "./files";
@@ -8,7 +9,13 @@ import { PaperMenu } from "./PaperMenu";
 const TOKEN_KEY = "asimon.dev.token";
 
 export function createBrowserServices(apiUrl: string): Services {
+  const reachability = createReachability(apiUrl);
+  // In Chromium netinfo listens only to navigator.connection, which can miss these events.
+  addEventListener("online", reachability.refresh);
+  addEventListener("offline", reachability.refresh);
+
   return {
+    reachability,
     apiUrl,
     fetch: (request) => fetch(request),
     uploadFile,

@@ -1,10 +1,11 @@
 import { I18nManager } from "react-native";
 
-import type { Layout, LayoutDirection } from "@/platform";
+import type { Layout } from "@/platform";
+import type { Direction } from "@/utils/direction";
 
 const DIRECTION_KEY = "asimon.dev.direction";
 
-export const previewDirection: LayoutDirection =
+export const previewDirection: Direction =
   localStorage.getItem(DIRECTION_KEY) === "rtl" ? "rtl" : "ltr";
 
 export const layout: Layout = {
@@ -20,11 +21,15 @@ Object.assign(I18nManager, constants, { getConstants: () => constants });
 document.documentElement.dir = previewDirection;
 document.documentElement.lang = previewDirection === "rtl" ? "he" : "en";
 
-// On phones `textAlign: "left"` means start on Text, but not on TextInput. "fdjqy7" is the hash in
-// the class name that react-native-web generates for that style. Phones draw no focus outline.
+// On phones, textAlign "left" and "right" mean start and end on Text, but not on TextInput.
+// "fdjqy7" and "1ff274t" are the hashes in react-native-web's class names for these two styles.
 document.head.appendChild(document.createElement("style")).textContent = `
   :is([class*="fdjqy7"], [style*="text-align: left"]):not(input, textarea) {
     text-align: start !important;
   }
+  :is([class*="1ff274t"], [style*="text-align: right"]):not(input, textarea) {
+    text-align: end !important;
+  }
   input, textarea { outline: none; }
+  textarea { field-sizing: content; }
 `;

@@ -9,6 +9,7 @@ import { App } from "@/App";
 import { getDevApiUrl } from "../apiAddress";
 import { createBrowserServices } from "./browserServices";
 import { loadKeptFiles } from "./files";
+import { createPreviewBackend } from "./previewBackend";
 
 const API_KEY = "asimon.dev.api";
 
@@ -21,7 +22,12 @@ function getApiSetting(): string | null {
   return sessionStorage.getItem(API_KEY);
 }
 
-const services = createBrowserServices(getApiSetting() ?? getDevApiUrl(location.href));
+const apiSetting = getApiSetting();
+const isFakeApi = process.env.EXPO_PUBLIC_FAKE_API === "1" || apiSetting === "fake";
+const services = {
+  ...createBrowserServices(apiSetting ?? getDevApiUrl(location.href)),
+  ...(isFakeApi && createPreviewBackend().services),
+};
 
 // react-native-web resolves start and end styles from the nearest `dir` prop.
 const directionProps = { dir: previewDirection };

@@ -1,13 +1,13 @@
 import type { ComponentType, ReactNode } from "react";
 
-export type LayoutDirection = "ltr" | "rtl";
+import type { Direction } from "@/utils/direction";
 
 export interface SocketOptions {
   url: string;
   token: string;
   onOpen: () => void;
   onMessage: (data: string) => void;
-  onClose: () => void;
+  onClose: (code: number) => void;
 }
 
 export interface SocketConnection {
@@ -75,10 +75,17 @@ export interface GoogleSignIn {
 
 export interface Layout {
   /** The direction of the running app. */
-  getDirection: () => LayoutDirection;
+  getDirection: () => Direction;
   /** Sets the direction that the app has after its next start or reload. */
-  setDirection: (direction: LayoutDirection) => void;
+  setDirection: (direction: Direction) => void;
   reloadApp: () => Promise<void>;
+}
+
+export interface Reachability {
+  /** Reports whether the server can be reached, and returns a function that unsubscribes. */
+  subscribe: (listener: (isReachable: boolean) => void) => () => void;
+  /** Checks again now, without waiting for the next poll. */
+  refresh: () => void;
 }
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -89,6 +96,7 @@ export interface Services {
   /** Sends a multipart POST. Rejects on a network failure or an abort, not on an error status. */
   uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
   openSocket: (options: SocketOptions) => SocketConnection;
+  reachability: Reachability;
   tokenStorage: TokenStorage;
   fileStorage: FileStorage;
   sharing: Sharing;

@@ -4,6 +4,6 @@ import type { SocketConnection, SocketOptions } from "./services";
 export function bindSocket(socket: WebSocket, options: SocketOptions): SocketConnection {
   socket.onopen = options.onOpen;
   socket.onmessage = (event) => options.onMessage(String(event.data));
-  socket.onclose = options.onClose;
+  socket.onclose = (event) => options.onClose(event.code);
   return socket;
 }

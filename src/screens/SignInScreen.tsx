@@ -1,7 +1,22 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import { CodeStep } from "@/features/signIn/CodeStep";
+import { EmailStep } from "@/features/signIn/EmailStep";
+import { NameStep } from "@/features/signIn/NameStep";
+import { RestoreStep } from "@/features/signIn/RestoreStep";
+import { useSignInStore } from "@/features/signIn/signInStore";
+import { useSignInExit } from "@/features/signIn/useSignInExit";
 
 export function SignInScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const pendingUser = useSignInStore((state) => state.pendingUser);
+  const codeSentAt = useSignInStore((state) => state.codeSentAt);
+  useSignInExit();
+
+  if (pendingUser?.restorableUntil) {
+    return <RestoreStep restorableUntil={pendingUser.restorableUntil} />;
+  }
+  if (pendingUser) {
+    return <NameStep />;
+  }
+  return codeSentAt === null ? <EmailStep /> : <CodeStep codeSentAt={codeSentAt} />;
 }

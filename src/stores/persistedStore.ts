@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create, type StateCreator, type StoreApi, type UseBoundStore } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 
 export interface PersistedStoreOptions<State> {
   /** Unique name, used in the storage key. */
@@ -8,6 +8,13 @@ export interface PersistedStoreOptions<State> {
   /** Selects the fields to persist. By default every field but the functions is persisted. */
   partialize?: (state: State) => Partial<State>;
 }
+
+// zustand returns the result of setItem from `set`; a promise would leak from every store action.
+const storage: StateStorage = {
+  getItem: (key) => AsyncStorage.getItem(key),
+  setItem: (key, value) => void AsyncStorage.setItem(key, value),
+  removeItem: (key) => AsyncStorage.removeItem(key),
+};
 
 const hydrators: (() => Promise<void> | void)[] = [];
 
@@ -19,8 +26,9 @@ export function createPersistedStore<State>(
   const useStore = create<State>()(
     persist<State, [], [], Partial<State>>((...args) => initializer(...args), {
       name: `asimon.${name}`,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => storage),
       partialize,
+      merge: (storedState): State => Object.assign({}, useStore.getInitialState(), storedState),
       skipHydration: true,
     }),
   );

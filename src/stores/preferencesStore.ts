@@ -1,7 +1,6 @@
 import { getLocales } from "expo-localization";
 
-import type { UiLanguage } from "@/constants/languages";
-import type { TopicId } from "@/constants/topics";
+import type { TopicId, UiLanguage } from "@/constants";
 
 import { createPersistedStore } from "./persistedStore";
 

@@ -2,6 +2,7 @@ import { reloadAppAsync } from "expo";
 import * as SecureStore from "expo-secure-store";
 import { I18nManager } from "react-native";
 
+import { createReachability } from "../reachability";
 import type { Layout, Services, SocketConnection, SocketOptions, TokenStorage } from "../services";
 import { bindSocket } from "../socketConnection";
 import { fileStorage, uploadFile } from "./files";
@@ -49,6 +50,7 @@ export function createNativeServices(apiUrl: string): Services {
     fetch: (request) => fetch(request),
     uploadFile,
     openSocket,
+    reachability: createReachability(apiUrl),
     tokenStorage,
     fileStorage,
     sharing,

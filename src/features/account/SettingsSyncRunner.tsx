@@ -1,0 +1,3 @@
+export function SettingsSyncRunner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadEventUploader(): null {
+  return null;
+}

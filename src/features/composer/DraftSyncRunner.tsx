@@ -1,0 +1,3 @@
+export function DraftSyncRunner(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { useRequireSignIn } from "./useRequireSignIn";

@@ -1,0 +1,3 @@
+export function WriteQueueRunner(): null {
+  return null;
+}

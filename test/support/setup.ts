@@ -1,0 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager } from "@tanstack/react-query";
+import { act, cleanup, configure } from "@testing-library/react-native";
+
+import { queryClient } from "@/api/queryClient";
+
+configure({ asyncUtilTimeout: 10_000 });
+
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// Garbage-collection timers would keep the test process alive.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
+  mutations: { ...mutations, gcTime: Infinity },
+});
+
+beforeEach(async () => {
+  // The fake API prints each sign-in code.
+  jest.spyOn(console, "info").mockImplementation(() => undefined);
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+});
