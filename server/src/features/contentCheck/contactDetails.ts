@@ -11,13 +11,15 @@ const REFERENCE_HOST =
 
 // The lookarounds exclude decimals, amounts and parts of longer numbers.
 const PHONE_CANDIDATE = /(?<![\d$€£₪]|\d[.,-])[+(]?\d(?:[ ().\-–]{0,2}\d){8,13}(?![.,-]?\d)/g;
-const NORTH_AMERICAN_FORMAT = /^(?:\+?1[ .-])?(?:\(\d{3}\) ?|\d{3}[.-])\d{3}[.-]\d{4}$/;
+// North American and Israeli groupings identify a phone number even in an unassigned range.
+const GROUPED_FORMAT =
+  /^(?:(?:\+?1[ .-])?(?:\(\d{3}\) ?|\d{3}[.-])\d{3}[.-]\d{4}|0\d{1,2}[ -]\d{3}[ -]?\d{4})$/;
 // Years and quantities never start with "+" or "0", and lists of them are not grouped 3-3-4.
 const DIALED_FORMAT = /^\(?[+0]|^\d{3} ?\d{3} ?\d{4}$/;
 const PHONE_COUNTRIES: CountryCode[] = ["IL", "US", "GB"];
 
 function isPhoneNumber(candidate: string): boolean {
-  if (NORTH_AMERICAN_FORMAT.test(candidate)) return true;
+  if (GROUPED_FORMAT.test(candidate)) return true;
   return (
     DIALED_FORMAT.test(candidate) &&
     PHONE_COUNTRIES.some((country) => isValidPhoneNumber(candidate, country))

@@ -1,6 +1,6 @@
 import { DataSet, englishDataset, englishRecommendedTransformers, RegExpMatcher } from "obscenity";
 import type { RuleId } from "../../constants.ts";
-import type { Token } from "./tokenizer.ts";
+import { getSourceText, type TokenizedText } from "./tokenizer.ts";
 import type { Violation } from "./violation.ts";
 
 // The entries of obscenity's English list that have no ordinary meaning. The others (sex, rape,
@@ -10,9 +10,11 @@ const RULE_BY_WORD = new Map<string, RuleId>([
   ...mapWordsToRule("harassment", "bitch cuck cunt fuck slut twat wank whore"),
   ...mapWordsToRule("sexual", "blowjob buttplug deepthroat dildo doggystyle gangbang handjob jizz"),
 ]);
-// What may surround a match inside a word. Anything else is another word: Scunthorpe, Fagin.
+// What may surround a match inside a word. Anything else is another word: Scunthorpe, Fagan.
 const ALLOWED_PREFIX = /^(?:mother|mutha|dumb|sand|cluster)?$/;
 const ALLOWED_SUFFIX = /^(?:c?k)?(?:e?s|z|e?d|e?rs?|ing?|t?y|g?[oi]ts?|head|face|tard|wit)?$/;
+// Names and ordinary words that have the shape of a listed word with a suffix.
+const INNOCENT_WORD = /^(?:fag(?:in|ers?|ots?)|fu|fk|fick)$/;
 
 function mapWordsToRule(ruleId: RuleId, words: string): [string, RuleId][] {
   return words.split(" ").map((word) => [word, ruleId]);
@@ -24,16 +26,18 @@ const dataset = new DataSet<{ originalWord: string }>()
 const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTransformers });
 
 /** Finds an English slur or obscenity that makes up a whole word of `text`. */
-export function findProfanity(text: string, tokens: Token[]): Violation | null {
-  const words = tokens.map((token) => token.value).join(" ");
-  for (const match of matcher.getAllMatches(words, true)) {
-    const precedingWords = words.slice(0, match.startIndex).split(" ");
-    const suffix = words.slice(match.endIndex + 1).split(" ", 1)[0] ?? "";
-    if (!ALLOWED_PREFIX.test(precedingWords.at(-1) ?? "") || !ALLOWED_SUFFIX.test(suffix)) continue;
+export function findProfanity(text: TokenizedText): Violation | null {
+  const { normalized } = text;
+  for (const match of matcher.getAllMatches(normalized, true)) {
+    const start = normalized.lastIndexOf(" ", match.startIndex) + 1;
+    const end = `${normalized} `.indexOf(" ", match.endIndex);
+    const isWholeWord =
+      ALLOWED_PREFIX.test(normalized.slice(start, match.startIndex)) &&
+      ALLOWED_SUFFIX.test(normalized.slice(match.endIndex + 1, end)) &&
+      !INNOCENT_WORD.test(normalized.slice(start, end));
     const word = dataset.getPayloadWithPhraseMetadata(match).phraseMetadata?.originalWord;
     const ruleId = RULE_BY_WORD.get(word ?? "");
-    const token = tokens[precedingWords.length - 1];
-    if (ruleId && token) return { ruleId, matchedText: text.slice(token.start, token.end) };
+    if (isWholeWord && ruleId) return { ruleId, matchedText: getSourceText(text, start, end) };
   }
   return null;
 }

@@ -1,6 +1,6 @@
-import type { UiLanguage } from "../../constants.ts";
+import { UI_LANGUAGES, type UiLanguage } from "../../constants.ts";
 
-const LETTERS_BY_LANGUAGE: Record<UiLanguage, RegExp> = { en: /[a-z]/i, he: /[א-ת]/ };
+const LETTERS_BY_LANGUAGE: Record<UiLanguage, RegExp> = { en: /[a-z]+/g, he: /[א-ת]+/g };
 const READABLE_LETTERS = /[\p{Script=Latin}\p{Script=Hebrew}]+/gu;
 const UNREADABLE_LETTERS = /[^\P{L}\p{Script=Latin}\p{Script=Hebrew}\p{Script=Common}]+/gu;
 // Below this count the letters are symbols, as in "π" or "¯\_(ツ)_/¯".
@@ -10,8 +10,15 @@ function countLetters(text: string, letters: RegExp): number {
   return text.match(letters)?.join("").length ?? 0;
 }
 
-export function containsLanguageScript(text: string, language: UiLanguage): boolean {
-  return LETTERS_BY_LANGUAGE[language].test(text);
+/** Returns the languages whose letters occur in `normalizedText`, most frequent first. */
+export function detectLanguages(normalizedText: string): UiLanguage[] {
+  return UI_LANGUAGES.map((language) => ({
+    language,
+    letterCount: countLetters(normalizedText, LETTERS_BY_LANGUAGE[language]),
+  }))
+    .filter(({ letterCount }) => letterCount > 0)
+    .sort((first, second) => second.letterCount - first.letterCount)
+    .map(({ language }) => language);
 }
 
 /** Returns true when most letters of `text` are neither Latin nor Hebrew. */

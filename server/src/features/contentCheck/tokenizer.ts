@@ -6,21 +6,28 @@ export interface Token {
   end: number;
 }
 
+export interface TokenizedText {
+  source: string;
+  tokens: Token[];
+  /** The token values, separated by single spaces. */
+  normalized: string;
+}
+
 export const SENTENCE_END = ".";
 
 // A word may contain apostrophes, Hebrew abbreviation marks and the symbols that mask letters.
 const WORD_OR_SENTENCE_END =
   /[\p{L}\p{N}][\p{L}\p{N}\p{M}\p{Cf}]*(?:(?:['’"׳״@$]|\*{1,3}|(?<=\p{Ll})!(?=\p{Ll}))[\p{L}\p{N}][\p{L}\p{N}\p{M}\p{Cf}]*)*|([.!?;\n]+)/gu;
 const PLAIN_WORD = /^[a-zא-ת]+$/;
-const IGNORED_CHARACTERS = /[\p{M}\p{Cf}"״׳]/gu;
+// NFKD can produce spaces and periods, which a token value must not contain.
+const IGNORED_CHARACTERS = /[\p{M}\p{Cf}"״׳ .]|(?<=[א-ת])['’]/gu;
 const ELONGATION = /(\p{L})\1{2,}/gu;
 const HEBREW_FINAL_LETTER = /[ךםןףץ]/g;
-// Masked letters between Latin letters only, so that "b12" and "1st" keep their digits.
-const LOOKALIKE = /(?<=[a-z])[013@$!аеорсухіο](?=[a-z])/g;
-const LETTER_BY_LOOKALIKE: Record<string, string> = {
-  ...{ "0": "o", "1": "i", "3": "e", "@": "a", $: "s", "!": "i" },
-  ...{ а: "a", е: "e", о: "o", р: "p", с: "c", у: "y", х: "x", і: "i", ο: "o" },
-};
+// Digits, symbols, and Cyrillic and Greek homoglyphs, in the order of LOOKALIKE_LETTERS. They are
+// replaced only between Latin letters, so that "b12" and "1st" keep their digits.
+const LOOKALIKES = "013@$!аеорсухіο";
+const LOOKALIKE = new RegExp(`(?<=[a-z])[${LOOKALIKES}](?=[a-z])`, "g");
+const LOOKALIKE_LETTERS = "oieasiaeopcyxio";
 const MIN_SPELLED_WORD_LENGTH = 4;
 
 /** Replaces Hebrew final letters with their regular forms, so that a stem matches its plural. */
@@ -39,7 +46,7 @@ function normalizeWord(word: string): string {
       .toLowerCase()
       .replace(IGNORED_CHARACTERS, "")
       .replaceAll("’", "'")
-      .replace(LOOKALIKE, (character) => LETTER_BY_LOOKALIKE[character] ?? character);
+      .replace(LOOKALIKE, (character) => LOOKALIKE_LETTERS.charAt(LOOKALIKES.indexOf(character)));
   }
   // "killll" and "stuuupid": l, o and s are usually double in the intended word.
   return foldFinalLetters(value).replace(ELONGATION, (_run, letter: string) =>
@@ -75,8 +82,12 @@ function joinSpelledWords(tokens: Token[]): Token[] {
   return joinedTokens;
 }
 
+function createTokenizedText(source: string, tokens: Token[]): TokenizedText {
+  return { source, tokens, normalized: tokens.map((token) => token.value).join(" ") };
+}
+
 /** Splits `text` into lowercase words without accents, niqqud or simple obfuscation. */
-export function tokenizeText(text: string): Token[] {
+export function tokenizeText(text: string): TokenizedText {
   const tokens: Token[] = [];
   for (const match of text.matchAll(WORD_OR_SENTENCE_END)) {
     const start = match.index;
@@ -88,5 +99,28 @@ export function tokenizeText(text: string): Token[] {
       tokens.push({ value: SENTENCE_END, start, end });
     }
   }
-  return joinSpelledWords(tokens);
+  return createTokenizedText(text, joinSpelledWords(tokens));
+}
+
+/** Returns the sentences of `text` that have at least one word. */
+export function splitSentences(text: TokenizedText): TokenizedText[] {
+  const sentences: Token[][] = [[]];
+  for (const token of text.tokens) {
+    if (token.value === SENTENCE_END) sentences.push([]);
+    else sentences.at(-1)?.push(token);
+  }
+  return sentences
+    .filter((tokens) => tokens.length > 0)
+    .map((tokens) => createTokenizedText(text.source, tokens));
+}
+
+/** Returns the source of the tokens that `text.normalized.slice(start, end)` overlaps. */
+export function getSourceText(
+  text: TokenizedText,
+  start = 0,
+  end = text.normalized.length,
+): string {
+  const getTokenAt = (offset: number): Token | undefined =>
+    text.tokens[text.normalized.slice(0, offset).split(" ").length - 1];
+  return text.source.slice(getTokenAt(start)?.start, getTokenAt(end - 1)?.end);
 }
