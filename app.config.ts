@@ -64,11 +64,7 @@ const config: ExpoConfig = {
     },
     // A backup would copy drafts and the cached journal to a third party.
     allowBackup: false,
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
     intentFilters: linkHosts.map((host) => ({
       action: "VIEW",
       autoVerify: true,
