@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+
+import { CHROMIUM_ARGUMENTS, findChromium, PHONE_VIEWPORT } from "./support/browser.ts";
+
+export default defineConfig({
+  testMatch: "*.test.ts",
+  globalSetup: "./support/globalSetup.ts",
+  outputDir: "../test-results",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+  },
+});
