@@ -1,6 +1,6 @@
 import { defineMessages } from "../defineMessages";
 
 export const notifications = defineMessages({
-  en: {},
-  he: {},
+  en: { title: "Notifications" },
+  he: { title: "התראות" },
 });

@@ -1,6 +1,6 @@
 import { defineMessages } from "../defineMessages";
 
 export const safety = defineMessages({
-  en: {},
-  he: {},
+  en: { report: { action: "Report" }, appeal: { action: "Appeal" } },
+  he: { report: { action: "דיווח" }, appeal: { action: "ערעור" } },
 });

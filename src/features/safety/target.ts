@@ -1,0 +1,4 @@
+export interface Target {
+  targetType: "article" | "insight" | "reply" | "user";
+  targetId: string;
+}
