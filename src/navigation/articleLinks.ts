@@ -1,6 +1,6 @@
 import { StackActions } from "@react-navigation/native";
+import * as Linking from "expo-linking";
 import { useEffect } from "react";
-import { Linking } from "react-native";
 
 import { navigationRef } from "./navigationRef";
 import { useNavigationStore } from "./navigationStore";

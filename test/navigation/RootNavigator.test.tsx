@@ -1,0 +1,102 @@
+import { act, waitFor } from "@testing-library/react-native";
+import { getCurrentRouteName, renderApp, renderScreen } from "@test/support";
+import * as Linking from "expo-linking";
+
+import { usePreferencesStore } from "@/stores/preferencesStore";
+
+import { parseArticleLink } from "@/navigation/articleLinks";
+import { navigationRef } from "@/navigation/navigationRef";
+
+const ARTICLE_URL = "asimon://a/k3Tq9xWb";
+const LINK_ROUTES = [{ name: "Tabs" }, { name: "ArticleLink", params: { shortCode: "k3Tq9xWb" } }];
+
+function getStackRoutes() {
+  return navigationRef.getRootState().routes;
+}
+
+function setLaunchUrl(url) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+async function reloadInHebrew(app) {
+  act(() => usePreferencesStore.getState().setUiLanguage("he"));
+  await waitFor(() => expect(app.services.layout.reloadApp).toHaveBeenCalled());
+  await app.restart();
+}
+
+afterEach(() => setLaunchUrl(null));
+
+describe("parseArticleLink", () => {
+  it.each([
+    ARTICLE_URL,
+    "https://asimon.example/a/k3Tq9xWb",
+    "https://asimon.example/a/k3Tq9xWb/?from=chat",
+  ])("reads the short code of %s", (url) => {
+    expect(parseArticleLink(url)).toBe("k3Tq9xWb");
+  });
+
+  it.each(["asimon://a/", "asimon://settings", "https://asimon.example/a/k3Tq9xWb/edit"])(
+    "ignores %s",
+    (url) => {
+      expect(parseArticleLink(url)).toBeNull();
+    },
+  );
+});
+
+describe("article links", () => {
+  it("opens the launch link above the tabs", async () => {
+    setLaunchUrl(ARTICLE_URL);
+
+    await renderApp();
+
+    await waitFor(() => expect(getStackRoutes()).toMatchObject(LINK_ROUTES));
+  });
+
+  it("opens a link that arrives while the app runs", async () => {
+    await renderApp();
+    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall;
+
+    act(() => handleUrl({ url: ARTICLE_URL }));
+
+    expect(getStackRoutes()).toMatchObject(LINK_ROUTES);
+  });
+
+  it("opens the launch link after an onboarding that reloaded the app", async () => {
+    setLaunchUrl(ARTICLE_URL);
+    const app = await renderApp({ isOnboardingComplete: false });
+    await reloadInHebrew(app);
+
+    act(() => usePreferencesStore.getState().completeOnboarding());
+
+    await waitFor(() => expect(getStackRoutes()).toMatchObject(LINK_ROUTES));
+  });
+
+  it("does not open the launch link again after a direction reload", async () => {
+    const app = await renderScreen("LanguageSettings", undefined);
+    setLaunchUrl(ARTICLE_URL);
+
+    await reloadInHebrew(app);
+
+    expect(getStackRoutes()).toMatchObject([{ name: "Tabs" }, { name: "LanguageSettings" }]);
+  });
+});
+
+describe("state restoration", () => {
+  it("resumes on the same screen after a restart", async () => {
+    const app = await renderScreen("Rules", undefined);
+
+    await app.restart();
+
+    expect(getCurrentRouteName()).toBe("Rules");
+  });
+
+  it("starts at the feed when the saved state is older than 30 minutes", async () => {
+    const app = await renderScreen("Rules", undefined);
+    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * 60 * 1000);
+
+    await app.restart();
+    dateSpy.mockRestore();
+
+    expect(getCurrentRouteName()).toBe("Feed");
+  });
+});
