@@ -10,6 +10,7 @@ import { FeedbackProvider } from "@/components/shared";
 import { SettingsSyncRunner } from "@/features/account/SettingsSyncRunner";
 import { ReadEventUploader } from "@/features/article/ReadEventUploader";
 import { DraftSyncRunner } from "@/features/composer/DraftSyncRunner";
+import { SessionExpiryNotice } from "@/features/signIn/SessionExpiryNotice";
 import { WriteQueueRunner } from "@/features/writeQueue/WriteQueueRunner";
 import { I18nProvider } from "@/i18n";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -47,6 +48,7 @@ export function App({ services }: AppProps): ReactElement | null {
               <AppThemeProvider>
                 <FeedbackProvider>
                   <RootNavigator />
+                  <SessionExpiryNotice />
                   <WriteQueueRunner />
                   <ReadEventUploader />
                   <DraftSyncRunner />

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { useSessionStore } from "@/stores/sessionStore";
-import { createFakeBackend, SAMPLE_USERS } from "@test/support";
+import { createFakeBackend, renderApp, SAMPLE_USERS } from "@test/support";
 
 import { createUser, getUsers } from "../../dev/fake/users";
 import { openSignIn, submitName, verifyEmail, waitForOrigin } from "./signInSteps";
@@ -70,6 +70,15 @@ it("does not ask a suspended account for a name", async () => {
 
   await waitForOrigin();
   expect(useSessionStore.getState().user.email).toBe(EMAIL);
+});
+
+it("offers sign-in when the session expires", async () => {
+  const { backend } = await renderApp({ user: SAMPLE_USERS.member });
+
+  await act(async () => backend.socket.dropConnections(4401));
+  fireEvent.press(await screen.findByRole("button", { name: "Sign in" }));
+
+  expect(await screen.findByText("Sign in again")).toBeOnTheScreen();
 });
 
 describe("a deleted account", () => {

@@ -38,6 +38,16 @@ export const scenes: Scenes = {
     await capture("sign-in-restore");
   },
 
+  async expiredSession({ openApp, capture, t }) {
+    const { page } = await openApp({
+      route: { name: "Rules" },
+      stores: { session: { accountId: "expired-account" } },
+    });
+    await page.getByRole("button", { name: t("common.signIn") }).tap();
+    await page.getByText(t("signIn.sessionExpired")).nth(1).waitFor({ state: "detached" });
+    await capture("sign-in-expired");
+  },
+
   async offline({ openApp, capture, t }) {
     const { page } = await openApp({ route, isOffline: true });
     await page.getByText(t("signIn.unavailable")).waitFor();

@@ -36,7 +36,7 @@ export function EmailStep(): ReactElement {
     <ScrollScreen header={<ScreenHeader leading="close" />} bottomOffset={SUBMIT_BUTTON_OFFSET}>
       <ScreenTitle
         title={t(isExpired ? "signIn.email.expiredTitle" : "signIn.email.title")}
-        subtitle={t(isExpired ? "signIn.email.expiredSubtitle" : "signIn.email.subtitle")}
+        subtitle={t(isExpired ? "signIn.sessionExpired" : "signIn.email.subtitle")}
       />
       <SignInNotices />
       <Controller

@@ -17,6 +17,8 @@ async function advanceSignIn(token: string, user: CurrentUser): Promise<void> {
     return;
   }
   await startSession(token, user);
+  // The screen also clears these, but the user may have closed it during the request.
+  useSignInStore.setState({ email: "", codeSentAt: null, pendingUser: null });
 }
 
 /** Sends a request as the pending user, whose token is in the token storage. */

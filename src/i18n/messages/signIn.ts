@@ -2,16 +2,16 @@ import { defineMessages } from "../defineMessages";
 
 export const signIn = defineMessages({
   en: {
+    sessionExpired: "Your session has ended. Everything you wrote is still here.",
     unavailable: "Sign-in is unavailable without a connection. You can keep reading.",
     keptText: {
       insight: "Your insight is kept while you sign in.",
       draft: "Your draft is kept while you sign in.",
     },
     email: {
-      title: "Sign in to write",
+      title: "Sign in to Asimon",
       subtitle: "New here or coming back, we'll email you a code. There's no password.",
       expiredTitle: "Sign in again",
-      expiredSubtitle: "Your session has ended. Everything you wrote is still here.",
       label: "Email",
       placeholder: "name@example.com",
       invalid: "Enter an email address like name@example.com.",
@@ -42,16 +42,16 @@ export const signIn = defineMessages({
     },
   },
   he: {
+    sessionExpired: "תוקף הכניסה הסתיים. כל מה שכתבת עדיין כאן.",
     unavailable: "אי אפשר להיכנס בלי חיבור. בינתיים אפשר להמשיך לקרוא.",
     keptText: {
       insight: "התובנה שלך נשמרת בזמן הכניסה.",
       draft: "הטיוטה שלך נשמרת בזמן הכניסה.",
     },
     email: {
-      title: "נכנסים וכותבים",
+      title: "כניסה לאסימון",
       subtitle: "נשלח לך קוד באימייל, גם אם זו הפעם הראשונה שלך כאן. אין צורך בסיסמה.",
       expiredTitle: "צריך להיכנס שוב",
-      expiredSubtitle: "תוקף הכניסה הסתיים. כל מה שכתבת עדיין כאן.",
       label: "אימייל",
       placeholder: "name@example.com",
       invalid: "צריך להזין כתובת אימייל מלאה ותקינה.",
