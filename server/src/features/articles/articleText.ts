@@ -1,8 +1,13 @@
 import { countWords } from "../../text/normalization.ts";
 import type { ArticleText } from "./schemas.ts";
 
+interface CountedText {
+  sections: { text: string }[];
+  takeaway: string;
+}
+
 /** Counts the words of the sections and the takeaway. */
-export function countArticleWords({ sections, takeaway }: ArticleText): number {
+export function countArticleWords({ sections, takeaway }: CountedText): number {
   return countWords([...sections.map((section) => section.text), takeaway].join(" "));
 }
 
