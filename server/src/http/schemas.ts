@@ -19,7 +19,7 @@ export const uiLanguageSchema = z.enum(UI_LANGUAGES).meta({ id: "UiLanguage" });
 
 export const languageSchema = z
   .string()
-  .refine((code) => ISO6391.validate(code), "must be an ISO 639-1 code")
+  .refine((code): boolean => ISO6391.validate(code), "must be an ISO 639-1 code")
   .meta({ description: "ISO 639-1 code" });
 
 export const authorSchema = z
