@@ -1,4 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { TEXT_LIMITS } from "@/constants";
 
@@ -42,4 +43,10 @@ it("shows the error as an alert", () => {
   renderInput({ value: "", error: "Write a sentence" });
 
   expect(screen.getByRole("alert")).toHaveTextContent("Write a sentence");
+});
+
+it("announces the error to screen readers", () => {
+  renderInput({ value: "", error: "Try another name" });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Try another name");
 });

@@ -24,6 +24,7 @@ import { countCharacters, type TextFormat } from "@/utils/text";
 import { AppText } from "./AppText";
 import { CharacterCounter } from "./CharacterCounter";
 import { useLayoutDirection } from "./DirectionView";
+import { useAnnouncement } from "./useAnnouncement";
 
 // `maxLength` is excluded because it truncates: input past `limits` is kept and shown as over.
 interface AppTextInputProps extends Omit<TextInputProps, "style" | "maxLength"> {
@@ -72,6 +73,7 @@ export function AppTextInput({
   const { fontScale } = useWindowDimensions();
   const layoutDirection = useLayoutDirection();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   const direction = language
     ? getLanguageDirection(language)
@@ -137,7 +139,7 @@ export function AppTextInput({
         )}
       </View>
       {error ? (
-        <AppText variant="secondary" color="error" role="alert" aria-live="polite">
+        <AppText variant="secondary" color="error" role="alert">
           {error}
         </AppText>
       ) : null}

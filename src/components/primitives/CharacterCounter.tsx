@@ -6,6 +6,7 @@ import { useTranslation, type Translate } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { AppText } from "./AppText";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface CharacterCounterProps {
   count: number;
@@ -21,12 +22,16 @@ function getLengthHint(count: number, { min, max }: Range, t: Translate): string
 /** Shows "45 / 200", and how many characters are missing or over the limit. */
 export function CharacterCounter({ count, limits }: CharacterCounterProps): ReactElement {
   const { t, formatNumber } = useTranslation();
-  const color = count > limits.max ? "error" : "onSurfaceVariant";
+  const isOverLimit = count > limits.max;
+  const color = isOverLimit ? "error" : "onSurfaceVariant";
+  const hint = getLengthHint(count, limits, t);
+  // The hint for a short text is not announced: it would interrupt each of the first keystrokes.
+  useAnnouncement(isOverLimit ? hint : undefined);
 
   return (
     <View style={styles.row}>
-      <AppText variant="caption" color={color} aria-live="polite" style={styles.hint}>
-        {getLengthHint(count, limits, t)}
+      <AppText variant="caption" color={color} style={styles.hint}>
+        {hint}
       </AppText>
       <AppText variant="caption" color={color}>
         {`${formatNumber(count)} / ${formatNumber(limits.max)}`}

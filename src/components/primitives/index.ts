@@ -9,3 +9,4 @@ export { AppTextInput } from "./AppTextInput";
 export { CharacterCounter } from "./CharacterCounter";
 export { DirectionView, useLayoutDirection } from "./DirectionView";
 export { RichText } from "./RichText";
+export { useAnnouncement } from "./useAnnouncement";

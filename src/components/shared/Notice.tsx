@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { AppButton, AppIcon, AppText } from "@/components/primitives";
+import { AppButton, AppIcon, AppText, useAnnouncement } from "@/components/primitives";
 import { radii, spacing, useAppTheme, type IconName } from "@/theme";
 
 import { TONE_COLORS, type Tone } from "./tones";
@@ -33,9 +33,7 @@ export function Notice({
   const { content, background } = TONE_COLORS[tone];
   const isAlert = tone === "warning" || tone === "error";
 
-  useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
-  }, [isAlert, message]);
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
