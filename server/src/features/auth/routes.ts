@@ -1,6 +1,7 @@
 import { ApiError } from "../../http/errors.ts";
 import type { RateLimit } from "../../http/rateLimits.ts";
 import { defineRoute } from "../../http/route.ts";
+import { getDeviceId } from "../readEvents/readers.ts";
 import { redeemCode, sendCode } from "./codes.ts";
 import {
   codeRequestSchema,
@@ -34,9 +35,9 @@ export const authRoutes = [
     rateLimit: SIGN_IN_RATE_LIMIT,
     body: codeVerificationSchema,
     response: sessionSchema,
-    async handle({ body: { email, code }, services }) {
+    async handle({ body: { email, code }, services, request }) {
       const language = await redeemCode(services, email, code);
-      return signIn(services, { email, language });
+      return signIn(services, { email, language }, getDeviceId(request));
     },
   }),
 
@@ -48,12 +49,13 @@ export const authRoutes = [
     rateLimit: SIGN_IN_RATE_LIMIT,
     body: googleSignInSchema,
     response: sessionSchema,
-    async handle({ body, services }) {
+    async handle({ body, services, request }) {
       if (!services.googleVerifier) {
         throw new ApiError("google_unavailable", "GOOGLE_CLIENT_IDS is not configured");
       }
       const { subject, email } = await services.googleVerifier.verifyIdToken(body.idToken);
-      return signIn(services, { email: email.toLowerCase(), googleSubject: subject });
+      const identity = { email: email.toLowerCase(), googleSubject: subject };
+      return signIn(services, identity, getDeviceId(request));
     },
   }),
 

@@ -3,6 +3,7 @@ import type { UiLanguage } from "../../constants.ts";
 import type { Queryable } from "../../database/database.ts";
 import type { Services } from "../../services.ts";
 import { getMe } from "../me/queries.ts";
+import { moveGuestReadings } from "../readEvents/readers.ts";
 import type { Session } from "./schemas.ts";
 import { createSession } from "./sessions.ts";
 
@@ -37,10 +38,15 @@ async function findOrCreateAccount(
     RETURNING id, xmax = 0 AS "isNewAccount"`);
 }
 
-export function signIn({ database, clock }: Services, identity: Identity): Promise<Session> {
+export function signIn(
+  { database, clock }: Services,
+  identity: Identity,
+  deviceId: string | null,
+): Promise<Session> {
   const now = clock.getNow();
   return database.runTransaction(async (transaction) => {
     const { id, isNewAccount } = await findOrCreateAccount(transaction, identity, now);
+    if (isNewAccount && deviceId) await moveGuestReadings(transaction, deviceId, id);
     const token = await createSession(transaction, id, now);
     return { token, user: await getMe(transaction, id), isNewAccount };
   });
