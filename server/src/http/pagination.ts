@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ApiError } from "./errors.ts";
+import { idSchema } from "./schemas.ts";
 
 export const PAGE_SIZE = 20;
 
@@ -9,6 +10,16 @@ export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 /** Keyset positions. The lower bound excludes the year 0, which PostgreSQL rejects. */
 export const sequencePositionSchema = z.int().min(0);
 export const timePositionSchema = z.iso.datetime({ offset: true }).refine((time) => time >= "1970");
+
+export const timeAndIdPositionSchema = z.tuple([timePositionSchema, idSchema]);
+export type TimePosition = z.infer<typeof timeAndIdPositionSchema>;
+
+/** Where the first page of an ascending list starts, and of a descending one. */
+export const EARLIEST_POSITION: TimePosition = [
+  "-infinity",
+  "00000000-0000-0000-0000-000000000000",
+];
+export const LATEST_POSITION: TimePosition = ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
 
 export interface Page<Item> {
   items: Item[];
