@@ -103,6 +103,8 @@ export async function interceptNetwork(
   page.on("request", (request) => pendingRequests.add(request));
   page.on("requestfinished", (request) => pendingRequests.delete(request));
   page.on("requestfailed", (request) => pendingRequests.delete(request));
+  // A reload abandons requests without reporting that they failed.
+  page.on("framenavigated", () => pendingRequests.clear());
   await installConnectivityOverride(page);
 
   await page.route(`${apiUrl}/**`, (route) => {
