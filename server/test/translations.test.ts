@@ -1,0 +1,111 @@
+import { randomUUID } from "node:crypto";
+import { describe, expect, it } from "vitest";
+import { publishArticle } from "../src/features/articles/service.ts";
+import { catchUpTranslations } from "../src/features/translations/jobs.ts";
+import { createClient } from "./support/client.ts";
+import { createTestUser, createWords } from "./support/factories.ts";
+import { VIOLATING_TEXT } from "./support/posts.ts";
+import { useTestServer } from "./support/useTestServer.ts";
+
+const server = await useTestServer();
+
+const addPrefix = async (texts, _source, target) =>
+  texts.map((text) => text && `[${target}] ${text}`);
+
+function installTranslator(translateTexts = addPrefix) {
+  const pairs = ["he", "es"].map((target) => ({ source: "en", target }));
+  server.services.translator = { getLanguagePairs: async () => pairs, translateTexts };
+}
+
+async function createPublishedArticle(fields = {}) {
+  const author = await createTestUser(server);
+  const article = {
+    id: randomUUID(),
+    authorId: author.id,
+    topicId: "health",
+    language: "en",
+    title: "A short walk",
+    teaser: "Working muscles take up sugar.",
+    sections: [
+      {
+        text: createWords(110),
+        photo: { id: randomUUID(), width: 4, height: 3, caption: "A path" },
+      },
+    ],
+    takeaway: "Walk after dinner.",
+    ...fields,
+  };
+  const publish = (changes) =>
+    publishArticle(server.database, { ...article, ...changes }, server.clock.getNow());
+  await publish();
+  const getArticle = async () => (await author.get(`/articles/${article.id}?language=he`)).body;
+  return { id: article.id, publish, getArticle };
+}
+
+describe("translation", () => {
+  it("translates a published article with its captions", async () => {
+    installTranslator();
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    expect((await article.getArticle()).translation).toMatchObject({
+      title: "[he] A short walk",
+      sections: [{ photo: { caption: "[he] A path" } }],
+    });
+  });
+
+  it("stops serving the old translation as soon as the article is edited", async () => {
+    installTranslator();
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    await article.publish({ takeaway: "Walk after lunch." });
+    expect((await article.getArticle()).translation).toBeNull();
+  });
+
+  it("discards a translation whose article was edited while it ran", async () => {
+    const article = await createPublishedArticle();
+    installTranslator(async (...args) => {
+      await article.publish({ takeaway: "Walk after lunch." });
+      return addPrefix(...args);
+    });
+    await server.runJobs();
+    expect((await article.getArticle()).translation.takeaway).toBe("[he] Walk after lunch.");
+  });
+
+  it("stores nothing when the engine fails", async () => {
+    installTranslator(() => Promise.reject(new Error("engine failed")));
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    expect((await article.getArticle()).translation).toBeNull();
+  });
+
+  it("catches up when an engine becomes available", async () => {
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    installTranslator();
+    await catchUpTranslations.run(server.services);
+    expect((await article.getArticle()).translation.language).toBe("he");
+  });
+});
+
+describe("the check of an article", () => {
+  it("hides an article with violating text after publishing", async () => {
+    const article = await createPublishedArticle({ takeaway: VIOLATING_TEXT });
+    await server.runJobs();
+    expect((await createClient(server).get(`/articles/${article.id}`)).status).toBe(404);
+  });
+
+  it("flags an article whose translation violates a rule", async () => {
+    installTranslator(async (texts) => [VIOLATING_TEXT, ...texts.slice(1)]);
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    expect((await article.getArticle()).status).toBe("flagged");
+  });
+
+  it("keeps the flag through an edit", async () => {
+    const article = await createPublishedArticle({ takeaway: VIOLATING_TEXT });
+    await server.runJobs();
+    await article.publish({ takeaway: "Walk after dinner." });
+    await server.runJobs();
+    expect((await article.getArticle()).status).toBe("flagged");
+  });
+});
