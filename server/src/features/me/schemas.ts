@@ -19,7 +19,7 @@ export const meSchema = z
     topics: z.array(topicIdSchema).meta({ description: "Empty until the app sends its choices" }),
     translationsOn: z.boolean(),
     role: z.enum(["member", "moderator"]),
-    suspensionRuleId: ruleIdSchema.nullable(),
+    suspensionRuleId: ruleIdSchema.or(z.null()),
     restorableUntil: timestampSchema
       .nullable()
       .meta({ description: "Set for a deleted account, which needs POST /me/restore" }),
