@@ -11,6 +11,7 @@ import { SettingsSyncRunner } from "@/features/account/SettingsSyncRunner";
 import { ReadEventUploader } from "@/features/article/ReadEventUploader";
 import { DraftSyncRunner } from "@/features/composer/DraftSyncRunner";
 import { SessionExpiryNotice } from "@/features/signIn/SessionExpiryNotice";
+import { DiscussionEventListener } from "@/features/discussion/DiscussionEventListener";
 import { WriteQueueRunner } from "@/features/writeQueue/WriteQueueRunner";
 import { I18nProvider } from "@/i18n";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -50,6 +51,7 @@ export function App({ services }: AppProps): ReactElement | null {
                   <RootNavigator />
                   <SessionExpiryNotice />
                   <WriteQueueRunner />
+                  <DiscussionEventListener />
                   <ReadEventUploader />
                   <DraftSyncRunner />
                   <SettingsSyncRunner />

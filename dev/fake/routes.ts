@@ -12,6 +12,7 @@ import { moderationRoutes } from "./moderation";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
 import { profileRoutes } from "./profiles";
+import { replyRoutes } from "./replies";
 import { safetyRoutes } from "./safety";
 import { speechRoutes } from "./speech";
 import { statsRoutes } from "./stats";
@@ -25,6 +26,7 @@ export const FAKE_ROUTES: FakeRoute[] = [
   ...profileRoutes,
   ...followRoutes,
   ...insightRoutes,
+  ...replyRoutes,
   ...discussionRoutes,
   ...journalRoutes,
   ...draftRoutes,

@@ -1,0 +1,108 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "@/api";
+import { AppPressable, AppText } from "@/components/primitives";
+import { Avatar, OverflowMenu } from "@/components/shared";
+import { useDateFormatter, useTranslation } from "@/i18n";
+import { useAppNavigation } from "@/navigation";
+import type { MenuItem } from "@/platform";
+import { useCurrentUser } from "@/stores/sessionStore";
+import { sizes, spacing } from "@/theme";
+
+interface PostHeaderProps {
+  author: Schemas["Author"] | "viewer";
+  createdAt: string;
+  /** Labels the author as the article's writer. */
+  isWriter?: boolean;
+  avatarSize?: number;
+  menuItems: MenuItem[];
+  menuLabel: string;
+  /** Labels that follow the time. */
+  children?: ReactNode;
+}
+
+export function PostHeader({
+  author,
+  createdAt,
+  isWriter = false,
+  avatarSize = 28,
+  menuItems,
+  menuLabel,
+  children,
+}: PostHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useDateFormatter();
+  const navigation = useAppNavigation();
+  const viewerName = useCurrentUser()?.displayName ?? t("common.you");
+  const isViewer = author === "viewer";
+
+  const identity = (
+    <>
+      <Avatar name={isViewer ? viewerName : author.displayName} size={avatarSize} />
+      <AppText variant="secondaryStrong" numberOfLines={1} style={styles.name}>
+        {isViewer ? t("common.you") : author.displayName}
+      </AppText>
+    </>
+  );
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.labels}>
+        {isViewer ? (
+          <View style={styles.identity}>{identity}</View>
+        ) : (
+          <AppPressable
+            role="link"
+            feedback="fade"
+            aria-label={author.displayName}
+            onPress={() => navigation.navigate("Profile", { userId: author.id })}
+            style={styles.identity}
+          >
+            {identity}
+          </AppPressable>
+        )}
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {formatRelativeTime(createdAt)}
+        </AppText>
+        {isWriter && (
+          <AppText variant="captionStrong" color="primary">
+            {t("discussion.writer")}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {menuItems.length > 0 && (
+        <View style={styles.menu}>
+          <OverflowMenu compact items={menuItems} label={menuLabel} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+// Touch targets overflow their line by this much, so that wrapped labels stay close together.
+const TARGET_OVERFLOW = spacing.sm;
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "flex-start" },
+  labels: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+    paddingVertical: TARGET_OVERFLOW,
+  },
+  identity: {
+    minHeight: sizes.touchTarget,
+    maxWidth: "100%",
+    marginVertical: -TARGET_OVERFLOW,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+  menu: { marginEnd: -spacing.md },
+});
