@@ -1,4 +1,5 @@
 import { queryClient, type Schemas } from "@/api";
+import { getArticleKey } from "@/features/article/queries";
 import {
   dropDiscussion,
   getCachedDiscussion,
@@ -12,7 +13,7 @@ type InsightUpdate = (insight: Insight | null) => Insight | null;
 
 /** The article and the journal are then refetched, which corrects a race with a live event. */
 function updateArticleAndJournal(articleId: string, update: InsightUpdate): void {
-  const queryKey = ["article", articleId];
+  const queryKey = getArticleKey(articleId);
   queryClient.setQueriesData<Schemas["Article"]>(
     { queryKey },
     (article) => article && { ...article, viewerInsight: update(article.viewerInsight) },
