@@ -1,3 +1,40 @@
-import type { FakeRoute } from "./route";
+import type { Schemas } from "@/api/types";
 
-export const articleRoutes: FakeRoute[] = [];
+import { isFollowing } from "./follows";
+import { countInsights, findViewerInsight } from "./insights";
+import { defineFakeRoute, refuse, type FakeContext, type FakeRoute } from "./route";
+import { getArticles } from "./sampleArticles";
+
+type Article = Schemas["Article"];
+
+/** Returns the articles that anyone can read, newest first. */
+export function listPublishedArticles({ state }: FakeContext): Article[] {
+  return getArticles(state)
+    .filter(({ status }) => status === "published")
+    .sort((a, b) => b.publishedAt.localeCompare(a.publishedAt));
+}
+
+/** Also returns a hidden article to its author and to a moderator. */
+export function getVisibleArticle(context: FakeContext, articleId: string): Article {
+  const { state, viewer } = context;
+  const hiddenArticles = getArticles(state).filter(
+    ({ author }) => author.id === viewer?.id || viewer?.role === "moderator",
+  );
+  const articles = [...listPublishedArticles(context), ...hiddenArticles];
+  return articles.find(({ id }) => id === articleId) ?? refuse(404, "not_found");
+}
+
+export const articleRoutes: FakeRoute[] = [
+  defineFakeRoute("get", "/articles/{id}", (context) => {
+    const { params, query, state, viewer } = context;
+    const article = getVisibleArticle(context, params.id);
+    const language = query.get("language") ?? viewer?.uiLanguage;
+    return {
+      ...article,
+      translation: article.translation?.language === language ? article.translation : null,
+      isFollowingAuthor: isFollowing(state, viewer?.id, article.author.id),
+      insightCount: countInsights(state, article.id),
+      viewerInsight: findViewerInsight(state, viewer?.id, article.id),
+    };
+  }),
+];

@@ -1,7 +1,28 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import { hasErrorCode } from "@/api";
+import { QueryState, Screen, ScreenHeader } from "@/components/shared";
+import { ArticleSkeleton } from "@/features/article/ArticleSkeleton";
+import { ArticleUnavailable } from "@/features/article/ArticleUnavailable";
+import { ArticleView } from "@/features/article/ArticleView";
+import { useArticleQuery } from "@/features/article/queries";
+import type { ScreenProps } from "@/navigation";
 
-export function ArticleScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
+  const query = useArticleQuery(route.params.articleId);
+  // The cache keeps an article after the server has stopped serving it.
+  const isUnavailable = hasErrorCode(query.error, "not_found");
+
+  if (query.data && !isUnavailable) return <ArticleView key={query.data.id} article={query.data} />;
+  return (
+    <Screen header={<ScreenHeader />}>
+      {isUnavailable ? (
+        <ArticleUnavailable />
+      ) : (
+        <QueryState query={query} skeleton={<ArticleSkeleton />}>
+          {() => null}
+        </QueryState>
+      )}
+    </Screen>
+  );
 }

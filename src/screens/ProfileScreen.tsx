@@ -1,7 +1,50 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import { hasErrorCode } from "@/api";
+import {
+  OverflowMenu,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScrollableEmptyState,
+} from "@/components/shared";
+import { ProfileSkeleton } from "@/features/profile/ProfileSkeleton";
+import { ProfileView } from "@/features/profile/ProfileView";
+import { useProfileArticlesQuery, useProfileQuery } from "@/features/profile/queries";
+import { useSafetyMenuItems } from "@/features/safety";
+import { useTranslation } from "@/i18n";
+import type { ScreenProps } from "@/navigation";
 
-export function ProfileScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+export function ProfileScreen({ route }: ScreenProps<"Profile">): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const query = useProfileQuery(userId);
+  const articlesQuery = useProfileArticlesQuery(userId);
+  const menuItems = useSafetyMenuItems({
+    targetType: "user",
+    targetId: userId,
+    author: query.data,
+  });
+
+  if (hasErrorCode(query.error, "not_found")) {
+    return (
+      <Screen header={<ScreenHeader />}>
+        <ScrollableEmptyState
+          icon="account-off-outline"
+          tone="neutral"
+          title={t("profile.unavailableTitle")}
+          message={t("profile.unavailableMessage")}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={<ScreenHeader actions={menuItems.length > 0 && <OverflowMenu items={menuItems} />} />}
+    >
+      <QueryState query={query} skeleton={<ProfileSkeleton />}>
+        {(profile) => <ProfileView profile={profile} articlesQuery={articlesQuery} />}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import {
+  Divider,
+  EmptyState,
+  OfflineBanner,
+  PagingFooter,
+  QueryState,
+  SectionLabel,
+} from "@/components/shared";
+import { useOpenComposer } from "@/features/feed/useOpenComposer";
+import { useTranslation } from "@/i18n";
+import { useCurrentUser } from "@/stores/sessionStore";
+import { spacing } from "@/theme";
+
+import { ArticleRow } from "./ArticleRow";
+import { ArticleRowsSkeleton } from "./ProfileSkeleton";
+import { ProfileSummary } from "./ProfileSummary";
+import type { Profile, ProfileArticlesQuery } from "./queries";
+
+interface ProfileViewProps {
+  profile: Profile;
+  articlesQuery: ProfileArticlesQuery;
+}
+
+export function ProfileView({ profile, articlesQuery }: ProfileViewProps): ReactElement {
+  const { t } = useTranslation();
+  const openComposer = useOpenComposer();
+  const isOwnProfile = useCurrentUser()?.id === profile.id;
+
+  return (
+    <FlatList
+      data={articlesQuery.data}
+      keyExtractor={(card) => card.id}
+      renderItem={({ item }) => <ArticleRow card={item} />}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OfflineBanner />
+          <ProfileSummary profile={profile} isOwnProfile={isOwnProfile} />
+          {profile.articleCount > 0 && <SectionLabel>{t("profile.articles")}</SectionLabel>}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryState query={articlesQuery} skeleton={<ArticleRowsSkeleton />}>
+          {() => (
+            <EmptyState
+              icon="feather"
+              title={t("profile.emptyTitle")}
+              message={t(isOwnProfile ? "profile.ownEmptyMessage" : "profile.emptyMessage")}
+              action={isOwnProfile ? { label: t("feed.write"), onPress: openComposer } : undefined}
+            />
+          )}
+        </QueryState>
+      }
+      ListFooterComponent={<PagingFooter query={articlesQuery} />}
+      onEndReached={() => {
+        if (articlesQuery.hasNextPage) void articlesQuery.fetchNextPage({ cancelRefetch: false });
+      }}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  header: { gap: spacing.xl },
+});

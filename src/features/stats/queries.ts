@@ -1,0 +1,35 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { callApi, type Schemas } from "@/api";
+
+export type ArticleStats = Schemas["ArticleStats"];
+export type ReaderInsightsQuery = UseInfiniteQueryResult<Schemas["ReaderInsight"][]>;
+
+export function useStatsQuery(articleId: string): UseQueryResult<ArticleStats> {
+  const params = { path: { id: articleId } };
+  return useQuery({
+    queryKey: ["stats", articleId],
+    queryFn: ({ signal }) =>
+      callApi((api) => api.GET("/articles/{id}/stats", { params }), { signal }),
+    staleTime: 0,
+  });
+}
+
+export function useReaderInsightsQuery(articleId: string): ReaderInsightsQuery {
+  return useInfiniteQuery({
+    queryKey: ["stats", articleId, "insights"],
+    queryFn: ({ pageParam: cursor, signal }) => {
+      const params = { path: { id: articleId }, query: { cursor } };
+      return callApi((api) => api.GET("/articles/{id}/stats/insights", { params }), { signal });
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    staleTime: 0,
+  });
+}
