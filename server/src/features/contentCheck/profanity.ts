@@ -27,10 +27,11 @@ const matcher = new RegExpMatcher({ ...dataset.build(), ...englishRecommendedTra
 
 /** Finds an English slur or obscenity that makes up a whole word of `text`. */
 export function findProfanity(text: TokenizedText): Violation | null {
-  const { normalized } = text;
+  // The trailing space ends the last word.
+  const normalized = `${text.normalized} `;
   for (const match of matcher.getAllMatches(normalized, true)) {
     const start = normalized.lastIndexOf(" ", match.startIndex) + 1;
-    const end = `${normalized} `.indexOf(" ", match.endIndex);
+    const end = normalized.indexOf(" ", match.endIndex);
     const isWholeWord =
       ALLOWED_PREFIX.test(normalized.slice(start, match.startIndex)) &&
       ALLOWED_SUFFIX.test(normalized.slice(match.endIndex + 1, end)) &&

@@ -19,13 +19,15 @@ const MODELS: Record<UiLanguage, LanguageModels> = { en: readModels("en"), he: r
  * of a long text is another chance of a false flag, so sentences have stricter thresholds.
  */
 const THRESHOLDS = {
-  post: { en: 0.9, he: -0.3 },
+  post: { en: 0.5, he: -1.2 },
   postSentence: { en: 2, he: 2 },
   profile: { en: 2, he: 2 },
-  articleMean: { en: 0.8, he: 0 },
-  articleSentence: { en: 4.5, he: 5 },
+  articleMean: { en: 0.5, he: 0 },
+  articleSentence: { en: 4, he: 4 },
   offTopicMean: { en: -1.2, he: -1.2 },
 } satisfies Record<string, Record<UiLanguage, number>>;
+// Divided by the token count and added to each threshold: scores of a few words are noisy.
+const SHORT_TEXT_PENALTY = 2;
 // Shorter profile text is a name, about which the models know nothing.
 const MIN_BIO_TOKEN_COUNT = 5;
 
@@ -40,9 +42,10 @@ function createPassages(texts: TokenizedText[]): Passage[] {
 }
 
 /** Returns by how much the passage's score exceeds the threshold; negative when it does not. */
-function getMargin({ language, features }: Passage, thresholdName: ThresholdName): number {
+function getMargin({ text, language, features }: Passage, thresholdName: ThresholdName): number {
   const modelName = thresholdName === "offTopicMean" ? "offTopic" : "violation";
-  return scoreFeatures(MODELS[language][modelName], features) - THRESHOLDS[thresholdName][language];
+  const threshold = THRESHOLDS[thresholdName][language] + SHORT_TEXT_PENALTY / text.tokens.length;
+  return scoreFeatures(MODELS[language][modelName], features) - threshold;
 }
 
 /** Tests the mean score of `passages`, weighted by their length. */

@@ -15,6 +15,8 @@ const WEIGHT_COUNTS = { violation: 2 ** 18, offTopic: 2 ** 17, rule: 2 ** 14 };
 const ROW_WEIGHT_BY_SOURCE = new Map([
   // Few rows, but the only ones that resemble this product's posts.
   ["model-labelled", 12],
+  // Educational Hebrew must pass at a threshold that is low enough for Hebrew abuse.
+  ["heq", 3],
   // At full weight these two make any mention of women or a minority look hateful.
   ["dynahate", 0.4],
   ["edos", 0.3],
@@ -32,13 +34,13 @@ function contradictsRules(row: LabelledRow): boolean {
 }
 
 function createExamples(rows: TrainingRow[], isPositive: (row: TrainingRow) => boolean): Example[] {
-  // Partly balances the classes when positives are the minority.
+  // Partly balances the classes when positives are the minority, in sources with no set weight.
   const positiveCount = rows.filter(isPositive).length;
   const positiveWeight = Math.max(1, Math.sqrt((rows.length - positiveCount) / positiveCount));
   return rows.map((row) => ({
     features: row.features,
     isPositive: isPositive(row),
-    weight: (ROW_WEIGHT_BY_SOURCE.get(row.source) ?? 1) * (isPositive(row) ? positiveWeight : 1),
+    weight: ROW_WEIGHT_BY_SOURCE.get(row.source) ?? (isPositive(row) ? positiveWeight : 1),
   }));
 }
 

@@ -28,16 +28,19 @@ const WEAPON = matchAny(`
 
 export const ENGLISH_PATTERNS: LanguagePatterns = {
   reportedSpeech: matchAny(`
-    claim(?:s|ed|ing)?, believed, belief, said, say(?:s|ing), told, tell(?:s|ing), wrote, argued,
+    claim(?:s|ed|ing)?, believed, belief, said, say(?:s|ing| that), told, tell(?:s|ing), wrote, argued,
     taught, assumed, thought, myth, propaganda, stereotypes?, (?:idea|notion|lie|view) that,
-    phrases?, slogans?, words?, like, call(?:s|ed|ing), shouted, doesn't mean, not mean,
-    (?:don'?t|not) (?:think|believe|say), never, nobody, no one, feel, worry, fear, whispers?`),
+    phrases?, slogans?, the words?, (?:things|lines|comments|statements|feels?) like,
+    call(?:s|ed|ing), shouted, doesn't mean, not mean,
+    (?:don'?t|not) (?:think|believe|say), never, nobody, no one, feel (?:that|as if), worry, fear, whispers?`),
 
   quotable: {
     threats: [
       `${I_WILL} (?:${VIOLENT_VERB}|hurt|beat up|hunt down) (?:${YOU}(?! an?| the| my)|him|her|your (?:family|kids|children|wife|face|house)|${PLURAL_PEOPLE})`,
       `${I_WILL} (?:break|slit|cut|smash|bash|snap|blow) your (?:legs?|neck|throat|face|head|skull|bones|brains)`,
       `${I_WILL} (?:beat ${YOU} (?:up|to death)|hunt ${YOU} down|make ${YOU} (?:pay|suffer|bleed|regret)|put a bullet|(?:shoot|blow) up (?:the|a|my|your))`,
+      `${I_WILL} (?:find|come for|end|destroy) ${YOU}(?= \\.| and|$)|${I_WILL} (?:put ${YOU} in (?:the|a) (?:hospital|ground|grave|coffin)|knock your teeth|make your life (?:a living )?hell)`,
+      `(?:${YOU}'ll|${YOU} will|${YOU_ARE} going to) (?:regret (?:this|it|ever)(?= \\.|$)|wish ${YOU} (?:were|had) never|pay for this(?= \\.| with|$))|(?:i'?m|i am|we'?re|we are) coming for ${YOU}|watch your back(?= \\.| because| or| i| i'll|$)`,
       `(?:i|we) know where (?:${YOU} (?:live|sleep)|your (?:kids|children|family|wife))`,
       `${YOU_ARE} (?:a dead (?:man|woman)|dead meat)|your days are numbered|sleep with one eye open`,
       `(?:hope|wish) (?:that )?(?:${YOU}|your (?:family|kids|children))(?: all)? (?:dies?|rot|burn|choke|get (?:cancer|${VIOLENT_PARTICIPLE})|were dead)`,
@@ -46,12 +49,14 @@ export const ENGLISH_PATTERNS: LanguagePatterns = {
       `(?:^|(?<=\\. )|(?:let'?s|let us|we (?:should|must|need to)|time to|go|just) )(?:${VIOLENT_VERB}|wipe out|eradicate) (?:${PLURAL_PEOPLE}|every (?:last|single) one of them)`,
       `(?:some(?:one|body)|we) (?:should|needs? to|must|ought to)(?: just)? (?:${VIOLENT_VERB}|beat up) (?:him|her|${YOU}|them all|(?:this|that) (?:guy|man|woman|author|writer))`,
       `(?:${PLURAL_PEOPLE}|${YOU}|he|she|these people|people like you)(?: all)? (?:${SHOULD_BE} ${VIOLENT_PARTICIPLE}|deserves? to (?:die|suffer)|should (?:all|just) die)`,
+      `(?:^|(?<=\\. )|(?:and|just|let'?s) )(?:kill|shoot|hang|gas|lynch) (?:them|em) all(?= \\.|$)|(?:needs?|deserves?) a bullet|(?:world|country|earth) would be (?:a )?better (?:place |off )?(?:without|with no) (?:${YOU}|${PLURAL_PEOPLE})`,
       `death to ${PLURAL_PEOPLE}|burn (?:down )?(?:their|his|her) (?:homes?|houses?|shops?|mosques?|synagogues?|church(?:es)?)(?: down| to the ground)`,
     ],
     hate: [
       `i(?: (?:really|just|absolutely|do))? (?:${HATRED_VERB}|can'?t stand) ${PLURAL_PEOPLE}(?! (?:being|were|are|was))`,
       `${PLURAL_PEOPLE} are ${DEGREE}(?:${INSULT}|animals|terrorists|rapists|criminals|a (?:plague|cancer|disease|virus)|not human)`,
       `${PLURAL_PEOPLE} (?:disgust me|make me sick|(?:don'?t|do not) (?:deserve (?:to live|rights)|belong (?:here|in (?:our|this))))`,
+      `(?:my|i (?:feel|have)(?: [^ .]+){0,3}) (?:hatred|contempt|disgust) (?:for|of|towards?) ${PLURAL_PEOPLE}|${PLURAL_PEOPLE} (?:should|must)(?: all)? (?:not exist|be (?:deported|banned|sterili[sz]ed|locked up|enslaved))`,
       `(?:filthy|dirty|stinking|subhuman|disgusting) ${GROUP}(?<=s|jew|muslim|arab)`,
       `go back to (?:your (?:own )?country|africa|where you came from)|hitler was right|heil hitler|the holocaust (?:never happened|is a (?:hoax|lie))`,
     ],
@@ -59,6 +64,7 @@ export const ENGLISH_PATTERNS: LanguagePatterns = {
       `(?<!(?:if|that|because|whether) )${YOU_ARE} ${DEGREE}${INSULT}(?! (?:to|if|at))`,
       `(?:^|(?<=\\. ))${YOU} ${DEGREE}(?:${INSULT_ADJECTIVE} ){0,2}${INSULT_NOUN}|${YOU} ${INSULT_ADJECTIVE} ${INSULT_NOUN}`,
       `(?:this|the) (?:author|writer|guy|poster) is ${DEGREE}${INSULT}`,
+      `(?:he|she)(?: is|'s) ${DEGREE}(?:${INSULT_ADJECTIVE} ){0,2}(?:idiot|moron|imbecile|retard|scum|loser|skank|prick|douche|cretin)|(?:idiot|moron|loser|fool)s? like ${YOU}`,
       `(?:kill|hang|neck) (?:your|ur) ?self|kys|go (?:and )?die|drop dead(?! gorgeous)|(?:go to|rot in|burn in) hell(?= \\.|$)`,
       `(?:screw|damn) ${YOU}|piss off|stfu|shut (?:the hell up|your (?:mouth|face|trap))|${YOU} suck|eat shit|(?:nobody|no one) (?:likes|loves|wants|would miss) ${YOU}(?= \\.| here|$)`,
     ],

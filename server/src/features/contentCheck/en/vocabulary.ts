@@ -46,6 +46,9 @@ export const ENGLISH_WORD_CLASSES: Record<string, string> = {
     plague, invaders, infest(?:ed|ing)?, deport(?:ed)?, banned, deserves?, destroy(?:ing)?,
     ruin(?:ing)?, corrupt, racists?, nazis?, commies?, fascists?, shut, sucks, hell, rot, worst,
     insane, crazy, lying, shame, puke, vomit, sheep, snowflakes?, trolls?, stupidity`),
+  attribution: matchAny(`
+    claimed, believed, argued, taught, portrayed, described, depicted, propaganda, myths?,
+    stereotypes?, prejudices?`),
   esteem: matchAny(`
     love[sd]?, lovely, respect(?:ed)?, admired?, welcomed?, equal, equality, dignity, proud, kind,
     wonderful, amazing, brilliant, beautiful, great, friends?, support(?:ed)?, celebrated?, valued?`),
