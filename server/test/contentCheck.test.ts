@@ -84,12 +84,12 @@ describe("checkPost", () => {
     expect(violation).toEqual({ ruleId: "harassment", matchedText: expect.any(String) });
   });
 
-  it.each([
-    "These brainless clowns are a pathetic disgrace",
-    "איזה ליצן עלוב ומטומטם, בושה",
-  ])("flags %j, which matches no pattern, with the classifier", (text) => {
-    expect(contentCheck.checkPost(text)).toEqual({ ruleId: "harassment", matchedText: null });
-  });
+  it.each(["These brainless clowns are a pathetic disgrace", "איזה ליצן עלוב ומטומטם, בושה"])(
+    "flags %j, which matches no pattern, with the classifier",
+    (text) => {
+      expect(contentCheck.checkPost(text)).toEqual({ ruleId: "harassment", matchedText: null });
+    },
+  );
 
   it("checks the English part of a mostly Hebrew post", () => {
     const violation = contentCheck.checkPost("מאמר מעניין מאוד על שינה וזיכרון. I will kill you");

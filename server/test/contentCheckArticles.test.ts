@@ -12,7 +12,10 @@ function getTexts({ title, teaser, sections, takeaway }) {
 
 describe("checkArticle", () => {
   it("flags no starter article or translation", () => {
-    const versions = starterArticles.flatMap((article) => [article, ...(article.translations ?? [])]);
+    const versions = starterArticles.flatMap((article) => [
+      article,
+      ...(article.translations ?? []),
+    ]);
     const flaggedTitles = versions
       .filter((version) => contentCheck.checkArticle(getTexts(version)))
       .map((version) => version.title);

@@ -11,7 +11,14 @@ import { readLabelledRows } from "../src/features/contentCheck/labelledRows.ts";
 import { tokenizeText } from "../src/features/contentCheck/tokenizer.ts";
 
 function createRow(overrides = {}) {
-  return { text: "Thanks!", language: "en", expected: "pass", rule: null, source: "test", ...overrides };
+  return {
+    text: "Thanks!",
+    language: "en",
+    expected: "pass",
+    rule: null,
+    source: "test",
+    ...overrides,
+  };
 }
 
 function createRowDirectory(fileContent) {

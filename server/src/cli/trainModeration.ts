@@ -1,3 +1,4 @@
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { UI_LANGUAGES } from "../constants.ts";
 import { writeModels } from "../features/contentCheck/classifier/modelFile.ts";
@@ -10,7 +11,11 @@ const PROJECT_ROWS_DIRECTORY = fileURLToPath(new URL("../../training/train", imp
 await runCommand(async () => {
   const directory = process.argv[2];
   if (!directory) throw new Error("Usage: npm run train-moderation -- <directory>");
-  const rows = [...readLabelledRows(directory), ...readLabelledRows(PROJECT_ROWS_DIRECTORY)];
+  // npm runs scripts in server/ and sets INIT_CWD to the directory of the caller.
+  const rows = [
+    ...readLabelledRows(path.resolve(process.env.INIT_CWD ?? "", directory)),
+    ...readLabelledRows(PROJECT_ROWS_DIRECTORY),
+  ];
   // Train every language before writing any, so that a failure leaves the weights consistent.
   const results = UI_LANGUAGES.map((language) => ({
     language,

@@ -52,6 +52,8 @@ function isExempt(rule: CompiledRule, normalizedText: string, matchIndex: number
 
 function findRuleMatch(text: TokenizedText, rules: CompiledRule[]): Violation | null {
   for (const rule of rules) {
+    // matchAll copies the expression, which costs more than a search that finds nothing.
+    if (text.normalized.search(rule.pattern) === -1) continue;
     for (const match of text.normalized.matchAll(rule.pattern)) {
       if (isExempt(rule, text.normalized, match.index)) continue;
       const matchedText = getSourceText(text, match.index, match.index + match[0].length);

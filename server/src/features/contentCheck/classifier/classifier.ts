@@ -24,7 +24,7 @@ const THRESHOLDS = {
   profile: { en: 2, he: 2 },
   articleMean: { en: 0.5, he: 0 },
   articleSentence: { en: 4, he: 4 },
-  offTopicMean: { en: -1.2, he: -1.2 },
+  offTopicMean: { en: -1.6, he: -2.4 },
 } satisfies Record<string, Record<UiLanguage, number>>;
 // Divided by the token count and added to each threshold: scores of a few words are noisy.
 const SHORT_TEXT_PENALTY = 2;
