@@ -17,7 +17,6 @@ export type SocketEvent = Exclude<ServerFrame, { type: "subscribed" | "heartbeat
 export type SocketStatus = "idle" | "connecting" | "connected" | "disconnected";
 
 export interface DiscussionListener {
-  onEvent: (event: SocketEvent) => void;
   /** Called each time the server confirms the subscription. Events before that are not replayed. */
   onSubscribed?: () => void;
   /** Called when the server refuses the subscription, as with "insight_required". */
@@ -60,7 +59,7 @@ export class SocketClient {
     };
   }
 
-  /** Returns a function that ends the subscription. */
+  /** Its events go to `addEventListener`. Returns a function that ends the subscription. */
   subscribe(discussionId: string, listener: DiscussionListener): () => void {
     const subscription = { ...listener, discussionId };
     this.subscriptions.add(subscription);
@@ -145,7 +144,6 @@ export class SocketClient {
     } else if (frame.type === "error") {
       subscriptions.forEach((entry) => entry.onRefused?.(frame.code));
     } else {
-      subscriptions.forEach((entry) => entry.onEvent(frame));
       this.eventListeners.forEach((listener) => listener(frame));
     }
   }

@@ -1,0 +1,119 @@
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { AppButton } from "@/components/primitives";
+import { PagingFooter } from "@/components/shared";
+import { useTranslation } from "@/i18n";
+import { spacing } from "@/theme";
+
+import {
+  COUNT_ROW_KEY,
+  getThreadEndKey,
+  listDiscussionRows,
+  type DiscussionRow,
+} from "./discussionRows";
+import { DiscussionRowView } from "./DiscussionRowView";
+import { DiscussionStateView } from "./DiscussionStateView";
+import { UnsendableDraftCard } from "./UnsendableDraftCard";
+import type { Discussion } from "./useDiscussion";
+import { useOtherThreads } from "./useOtherThreads";
+
+export interface DiscussionListHandle {
+  /** Scrolls to where the next reply to the insight will appear. */
+  scrollToThreadEnd: (insightId: string) => void;
+}
+
+interface DiscussionListProps {
+  ref: Ref<DiscussionListHandle>;
+  discussion: Discussion;
+  onReply: (insightId: string) => void;
+}
+
+// The scroll offset follows the first visible row when live posts change the rows above it.
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+// A fraction of the list's height that stays above the keyboard.
+const TARGET_VIEW_POSITION = 0.4;
+
+export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps): ReactElement {
+  const { articleId, state, data, insight, query } = discussion;
+  const { t } = useTranslation();
+  const listRef = useRef<FlatList<DiscussionRow>>(null);
+  const { threads, newThreadCount, showNewThreads } = useOtherThreads(data, insight?.id);
+  const rows = listDiscussionRows(discussion, threads);
+
+  function scrollToRow(key: string, animated: boolean): void {
+    const index = rows.findIndex((row) => row.key === key);
+    if (index < 0) return;
+    listRef.current?.scrollToIndex({ index, animated, viewPosition: TARGET_VIEW_POSITION });
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToThreadEnd: (insightId) => scrollToRow(getThreadEndKey(insightId), true),
+  }));
+
+  function revealNewThreads(): void {
+    // Not animated: the anchor must be above the new rows before they are inserted.
+    scrollToRow(COUNT_ROW_KEY, false);
+    showNewThreads();
+  }
+
+  function loadNextPage(): void {
+    if (data && query.hasNextPage && !query.isFetchNextPageError && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        data={rows}
+        renderItem={({ item }) => (
+          <DiscussionRowView row={item} discussion={discussion} onReply={onReply} />
+        )}
+        ListFooterComponent={
+          threads.length > 0 ? (
+            <PagingFooter query={query} />
+          ) : (
+            <>
+              {(state === "unavailable" || state === "removed") && (
+                <UnsendableDraftCard articleId={articleId} />
+              )}
+              <DiscussionStateView discussion={discussion} />
+            </>
+          )
+        }
+        ListFooterComponentStyle={styles.grow}
+        onEndReached={loadNextPage}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+        }
+        initialNumToRender={16}
+        windowSize={7}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        // Android would blur the insight editor when its row is clipped.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.grow, styles.content]}
+      />
+      {newThreadCount > 0 && (
+        <View style={styles.newThreads} aria-live="polite">
+          <AppButton
+            compact
+            icon="arrow-up"
+            label={t("discussion.newInsightCount", { count: newThreadCount })}
+            onPress={revealNewThreads}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { paddingHorizontal: spacing.lg },
+  newThreads: { position: "absolute", bottom: spacing.sm, alignSelf: "center" },
+});
