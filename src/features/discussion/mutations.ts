@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
-import { callApi, useErrorMessage } from "@/api";
+import { callApi, useErrorMessage, type Schemas } from "@/api";
 import { useSnackbar } from "@/components/shared";
 import { useDeletePost } from "@/features/writeQueue/useDeletePost";
 import { useTranslation } from "@/i18n";
@@ -10,14 +10,14 @@ import { updateDiscussion } from "./discussionCache";
 import { removeReply, updateFirstPage, upsertReplies } from "./discussionUpdates";
 import { fetchReplyPage } from "./queries";
 
-function useShowError(): (error: unknown) => void {
+function useShowError(): (error: Error) => void {
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
   return (error) => showSnackbar(getErrorMessage(error));
 }
 
 /** The mutation's variable is whether to follow. */
-export function useFollowDiscussion(articleId: string): UseMutationResult<unknown, Error, boolean> {
+export function useFollowDiscussion(articleId: string): UseMutationResult<void, Error, boolean> {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const params = { path: { targetType: "discussion" as const, targetId: articleId } };
@@ -43,7 +43,7 @@ export function useFollowDiscussion(articleId: string): UseMutationResult<unknow
 export function useLoadMoreReplies(
   articleId: string,
   insightId: string,
-): UseMutationResult<unknown, Error, string> {
+): UseMutationResult<Schemas["ReplyPage"], Error, string> {
   return useMutation({
     mutationFn: (cursor) => fetchReplyPage(insightId, cursor),
     onSuccess: (page) =>
