@@ -1,3 +1,33 @@
-import type { Route } from "../../http/route.ts";
+import type { RateLimit } from "../../http/rateLimits.ts";
+import { defineRoute } from "../../http/route.ts";
+import { deleteAccount } from "./deletion.ts";
+import { exportAccount } from "./export.ts";
+import { accountExportSchema } from "./schemas.ts";
 
-export const accountRoutes: Route[] = [];
+export const EXPORT_RATE_LIMIT: RateLimit = {
+  name: "export",
+  maxCount: 10,
+  windowSeconds: 60 * 60,
+};
+
+export const accountRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/export",
+    summary: "Get everything that the member wrote",
+    access: "member",
+    rateLimit: EXPORT_RATE_LIMIT,
+    response: accountExportSchema,
+    handle: ({ viewer, services: { database, clock } }) =>
+      exportAccount(database, viewer.id, clock.getNow()),
+  }),
+
+  defineRoute({
+    method: "delete",
+    path: "/me",
+    summary: "Delete the account; its articles can be restored for seven days",
+    access: "member",
+    handle: ({ viewer, services: { database, clock } }) =>
+      deleteAccount(database, viewer.id, clock.getNow()),
+  }),
+];

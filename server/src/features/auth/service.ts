@@ -2,6 +2,7 @@ import sql from "sql-template-tag";
 import type { UiLanguage } from "../../constants.ts";
 import type { Queryable } from "../../database/database.ts";
 import type { Services } from "../../services.ts";
+import { purgeExpiredAccount } from "../account/deletion.ts";
 import { getMe } from "../me/queries.ts";
 import { moveGuestReadings } from "../readEvents/readers.ts";
 import type { Session } from "./schemas.ts";
@@ -25,6 +26,10 @@ async function findOrCreateAccount(
   { email, googleSubject, language = "en" }: Identity,
   now: Date,
 ): Promise<Account> {
+  // The purge job may not have reached an account that can no longer be restored.
+  await purgeExpiredAccount(transaction, now, sql`google_subject = ${googleSubject}`);
+  await purgeExpiredAccount(transaction, now, sql`email = ${email}`);
+
   const linkedAccount = await transaction.queryRow<Account>(sql`
     SELECT id, false AS "isNewAccount" FROM users WHERE google_subject = ${googleSubject}`);
   if (linkedAccount) return linkedAccount;
