@@ -43,6 +43,13 @@ export async function clearAccountData(): Promise<void> {
   void queryClient.resetQueries();
 }
 
+/** An account that has settings keeps them; they replace the device's. */
+export function applyAccountSettings({ uiLanguage, topics, translationsOn }: CurrentUser): void {
+  if (topics.length > 0) {
+    usePreferencesStore.setState({ uiLanguage, topics, translationsOn });
+  }
+}
+
 /** Keeps a guest's or the same account's data, and first clears the data of any other account. */
 export async function startSession(token: string, user: CurrentUser): Promise<void> {
   const { accountId } = useSessionStore.getState();
@@ -51,11 +58,7 @@ export async function startSession(token: string, user: CurrentUser): Promise<vo
   }
   await getServices().tokenStorage.setToken(token);
   useSessionStore.setState({ token, user, accountId: user.id });
-  // An account that has settings keeps them; they replace the device's.
-  const { uiLanguage, topics, translationsOn } = user;
-  if (topics.length > 0) {
-    usePreferencesStore.setState({ uiLanguage, topics, translationsOn });
-  }
+  applyAccountSettings(user);
   // invalidateQueries does not restart a query that is still loading its first data as a guest.
   await queryClient.cancelQueries();
   void queryClient.invalidateQueries();

@@ -1,7 +1,24 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import {
+  LanguagePicker,
+  Notice,
+  ScreenHeader,
+  ScreenTitle,
+  ScrollScreen,
+} from "@/components/shared";
+import { useChangeSettings } from "@/features/account";
+import { useTranslation } from "@/i18n";
 
 export function LanguageSettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t, language } = useTranslation();
+  const changeSettings = useChangeSettings();
+
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <ScreenTitle title={t("common.language")} subtitle={t("settings.languageMessage")} />
+      <LanguagePicker value={language} onChange={(uiLanguage) => changeSettings({ uiLanguage })} />
+      <Notice tone="neutral" icon="swap-horizontal" message={t("settings.languageReload")} />
+    </ScrollScreen>
+  );
 }

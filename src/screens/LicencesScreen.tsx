@@ -1,7 +1,28 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import { ListGroup, ScreenHeader, ScreenTitle, ScrollScreen } from "@/components/shared";
+import { CreditRow } from "@/features/settings/CreditRow";
+import { CREDITS } from "@/features/settings/credits";
+import { useTranslation } from "@/i18n";
+
+const GROUP_IDS = ["fonts", "dataSets", "libraries"] as const;
 
 export function LicencesScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation();
+
+  return (
+    <ScrollScreen header={<ScreenHeader />}>
+      <ScreenTitle
+        title={t("settings.licences.title")}
+        subtitle={t("settings.licences.subtitle")}
+      />
+      {GROUP_IDS.map((groupId) => (
+        <ListGroup key={groupId} label={t(`settings.licences.${groupId}`)}>
+          {CREDITS[groupId].map((credit) => (
+            <CreditRow key={credit.name} credit={credit} />
+          ))}
+        </ListGroup>
+      ))}
+    </ScrollScreen>
+  );
 }

@@ -12,6 +12,7 @@ import { moderation } from "./moderation";
 import { myArticles } from "./myArticles";
 import { notifications } from "./notifications";
 import { onboarding } from "./onboarding";
+import { privacy } from "./privacy";
 import { profile } from "./profile";
 import { rules } from "./rules";
 import { safety } from "./safety";
@@ -38,6 +39,7 @@ export const MESSAGES = {
   myArticles,
   notifications,
   onboarding,
+  privacy,
   profile,
   rules,
   safety,

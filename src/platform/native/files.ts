@@ -7,6 +7,10 @@ function getStorageDirectory(): Directory {
   return new Directory(Paths.document, "attachments");
 }
 
+export function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, "exports");
+}
+
 function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
@@ -24,7 +28,8 @@ export const fileStorage: FileStorage = {
   },
   getFileUri: (fileKey) => new File(getStorageDirectory(), fileKey).uri,
   deleteFile: async (fileKey) => deleteIfPresent(new File(getStorageDirectory(), fileKey)),
-  deleteAllFiles: async () => deleteIfPresent(getStorageDirectory()),
+  deleteAllFiles: async () =>
+    [getStorageDirectory(), getExportDirectory()].forEach(deleteIfPresent),
 };
 
 export const uploadFile: Services["uploadFile"] = (upload) =>

@@ -1,8 +1,9 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 
 import type { Sharing } from "../services";
+import { getExportDirectory } from "./files";
 
 export const sharing: Sharing = {
   shareLink: async ({ url, title }) => {
@@ -20,8 +21,8 @@ export const sharing: Sharing = {
       dialogTitle: title,
     }),
   shareJsonFile: async ({ fileName, json, title }) => {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(json);
     await shareAsync(file.uri, {
       mimeType: "application/json",

@@ -1,0 +1,1 @@
+export { useChangeSettings } from "./settingsSync";

@@ -1,0 +1,92 @@
+import { defineMessages } from "../defineMessages";
+
+export const privacy = defineMessages({
+  en: {
+    title: "Privacy",
+    subtitle: "What Asimon keeps, who sees it, and how to take it back.",
+    tracking: {
+      title: "No ads, no tracking",
+      message:
+        "The app talks only to Asimon's server, and to Google if you sign in with Google. There are no third-party analytics.",
+    },
+    account: {
+      title: "Your account",
+      message:
+        "We keep your email address, name, bio, settings, follows and blocks, and your Google account's ID if you use it. Others see your name, bio and follower count, never your email.",
+    },
+    reading: {
+      title: "What you read",
+      message:
+        "We record which articles you saw, opened and finished, to arrange your feed and help good articles reach more readers. Without an account, this is tied to a random ID. Writers see only totals.",
+    },
+    writing: {
+      title: "What you write",
+      message:
+        "Published articles are public. Your insights and replies appear with your name to the article's writer and to the people in its discussion. Your journal and drafts are shown only to you.",
+    },
+    checks: {
+      title: "Checks and reports",
+      message:
+        "Our server checks what you post against the content rules, and our team reads what is flagged or reported. A report keeps a copy of the text. Nobody is told who reported or blocked them.",
+    },
+    media: {
+      title: "Recordings and photos",
+      message:
+        "The microphone is on only while you speak an article, and the server deletes the recording once it is transcribed. Location and camera details are removed from photos.",
+    },
+    device: {
+      title: "On this phone",
+      message:
+        "Recent articles, your journal and unsent writing are stored here so that they work offline. Signing out clears them.",
+    },
+    control: {
+      title: "It stays yours",
+      message:
+        "In Settings you can export everything you wrote, or delete your account. Your profile, insights and replies are erased at once, and the rest after seven days.",
+    },
+  },
+  he: {
+    title: "פרטיות",
+    subtitle: "מה אסימון שומר, למי זה מוצג ואיך לוקחים את זה בחזרה.",
+    tracking: {
+      title: "בלי פרסומות, בלי מעקב",
+      message:
+        "האפליקציה פונה רק לשרת של אסימון, ולגוגל אם בחרת להיכנס עם גוגל. אין בה כלי ניתוח של צד שלישי.",
+    },
+    account: {
+      title: "החשבון שלך",
+      message:
+        "אנחנו שומרים את כתובת האימייל, השם, התיאור, ההגדרות, המעקבים והחסימות שלך, ואת מזהה חשבון גוגל אם השתמשת בו. אחרים רואים את השם, התיאור ומספר העוקבים, ולעולם לא את האימייל.",
+    },
+    reading: {
+      title: "מה שקראת",
+      message:
+        "אנחנו רושמים אילו מאמרים ראית, פתחת וסיימת, כדי לסדר את הפיד שלך ולעזור למאמרים טובים להגיע לקהל רחב יותר. בלי חשבון, המידע משויך למזהה אקראי. מי שכתבו את המאמר רואים רק סיכומים.",
+    },
+    writing: {
+      title: "מה שכתבת",
+      message:
+        "מאמרים שפורסמו גלויים לכולם. התובנות והתגובות שלך מוצגות עם שמך למי שכתבו את המאמר ולמי שמשתתפים בדיון עליו. היומן והטיוטות מוצגים רק לך.",
+    },
+    checks: {
+      title: "בדיקות ודיווחים",
+      message:
+        "השרת שלנו בודק כל פרסום לפי כללי התוכן, והצוות קורא את מה שסומן או דווח. דיווח שומר עותק של הטקסט. איננו מגלים מי דיווחו או חסמו.",
+    },
+    media: {
+      title: "הקלטות ותמונות",
+      message:
+        "המיקרופון פועל רק בזמן הקלטת מאמר, והשרת מוחק את ההקלטה מיד אחרי התמלול. פרטי המיקום והמצלמה מוסרים מהתמונות.",
+    },
+    device: {
+      title: "בטלפון הזה",
+      message:
+        "מאמרים אחרונים, היומן וטקסט שעוד לא נשלח נשמרים כאן, כדי שיהיו זמינים גם בלי חיבור. יציאה מהחשבון מוחקת אותם.",
+    },
+    control: {
+      title: "הכול נשאר שלך",
+      message:
+        "בהגדרות אפשר לייצא את כל מה שכתבת או למחוק את החשבון. הפרופיל, התובנות והתגובות נמחקים מיד, והשאר אחרי שבעה ימים.",
+    },
+  },
+});
