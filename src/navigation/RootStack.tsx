@@ -26,6 +26,7 @@ import { OnboardingTopicsScreen } from "@/screens/OnboardingTopicsScreen";
 import { OnboardingUnderageScreen } from "@/screens/OnboardingUnderageScreen";
 import { PrivacyScreen } from "@/screens/PrivacyScreen";
 import { ProfileScreen } from "@/screens/ProfileScreen";
+import { RemoveItemScreen } from "@/screens/RemoveItemScreen";
 import { ReportScreen } from "@/screens/ReportScreen";
 import { RulesScreen } from "@/screens/RulesScreen";
 import { ShareInsightScreen } from "@/screens/ShareInsightScreen";
@@ -83,6 +84,7 @@ export function RootStack({ isOnboardingComplete }: RootStackProps): ReactElemen
           </Stack.Group>
           <Stack.Group screenOptions={SHEET_OPTIONS}>
             <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="RemoveItem" component={RemoveItemScreen} />
           </Stack.Group>
         </>
       ) : (

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { RuleId } from "@/constants";
+
 export type TabParamList = {
   Feed: undefined;
   Journal: undefined;
@@ -40,6 +42,7 @@ export type RootStackParamList = {
   Appeal: ModerationTarget;
   ModerationQueue: undefined;
   ModerationItem: ModerationTarget;
+  RemoveItem: ModerationTarget & { revision: number; suggestedRuleId: RuleId | null };
 
   Rules: undefined;
   Privacy: undefined;

@@ -1,7 +1,30 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import { QueryState, Screen, ScreenHeader } from "@/components/shared";
+import { listContextActions } from "@/features/moderation/decisionActions";
+import { DecisionButtons } from "@/features/moderation/DecisionButtons";
+import { ItemContext } from "@/features/moderation/ItemContext";
+import { useModerationContextQuery } from "@/features/moderation/queries";
+import { DetailsSkeleton } from "@/features/safety/DetailsSkeleton";
+import { useTranslation } from "@/i18n";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function ModerationItemScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+export function ModerationItemScreen({ route }: ScreenProps<"ModerationItem">): ReactElement {
+  const { t } = useTranslation();
+  const query = useModerationContextQuery(route.params);
+  const actions = query.data ? listContextActions(query.data) : [];
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`moderation.itemTitles.${route.params.targetType}`)} />}
+      footer={
+        query.data &&
+        actions.length > 0 && <DecisionButtons item={query.data.item} actions={actions} />
+      }
+    >
+      <QueryState query={query} skeleton={<DetailsSkeleton />}>
+        {(context) => <ItemContext context={context} />}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,7 +1,44 @@
 import type { ReactElement } from "react";
 
-import { Screen, ScreenHeader } from "@/components/shared";
+import {
+  Divider,
+  EmptyState,
+  OfflineBanner,
+  PagedList,
+  QueryState,
+  Screen,
+  ScreenHeader,
+} from "@/components/shared";
+import { NotificationRow } from "@/features/notifications/NotificationRow";
+import { useMarkAsRead, useNotificationsQuery } from "@/features/notifications/queries";
+import { AvatarRowsSkeleton } from "@/features/safety/AvatarRowsSkeleton";
+import { useTranslation } from "@/i18n";
 
 export function NotificationsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation();
+  const query = useNotificationsQuery();
+  useMarkAsRead(query.data?.pages[0]?.items[0]);
+
+  return (
+    <Screen header={<ScreenHeader title={t("notifications.title")} />}>
+      <QueryState query={query} skeleton={<AvatarRowsSkeleton />}>
+        {() => (
+          <PagedList
+            query={query}
+            keyExtractor={({ kind, id }) => `${kind}:${id}`}
+            renderItem={({ item }) => <NotificationRow notification={item} />}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={<OfflineBanner />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="bell-outline"
+                title={t("notifications.emptyTitle")}
+                message={t("notifications.emptyMessage")}
+              />
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,11 +1,19 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
-import { Sheet } from "@/components/shared";
-import { useTranslation } from "@/i18n";
-import { useAppNavigation } from "@/navigation";
+import { ReportConfirmation } from "@/features/safety/ReportConfirmation";
+import { ReportForm } from "@/features/safety/ReportForm";
+import type { ScreenProps } from "@/navigation/routes";
 
-export function ReportScreen(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return <Sheet title={t("common.appName")} onClose={navigation.goBack} />;
+export function ReportScreen({ route, navigation }: ScreenProps<"Report">): ReactElement {
+  const { authorId, authorName, ...target } = route.params;
+  const [isSent, setIsSent] = useState(false);
+
+  return isSent ? (
+    <ReportConfirmation
+      author={{ id: authorId, displayName: authorName }}
+      onClose={navigation.goBack}
+    />
+  ) : (
+    <ReportForm target={target} onSent={() => setIsSent(true)} onClose={navigation.goBack} />
+  );
 }

@@ -19,6 +19,7 @@ import {
   type StoredMember,
   type StoredPost,
 } from "./queries.ts";
+import { insertReviews } from "./reviews.ts";
 
 export interface SampleData {
   members: Record<MemberKey, StoredMember>;
@@ -134,5 +135,6 @@ export async function loadSampleData({
     }
     await insertJournals(transaction, sample, now);
   });
+  await insertReviews(database, sample, now);
   return sample;
 }

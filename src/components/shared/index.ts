@@ -13,6 +13,7 @@ export { Notice } from "./Notice";
 export { OfflineBanner } from "./OfflineBanner";
 export { OfflineState } from "./OfflineState";
 export { OverflowMenu } from "./OverflowMenu";
+export { PagedList } from "./PagedList";
 export { PagingFooter } from "./PagingFooter";
 export { PillTabs } from "./PillTabs";
 export { QueryState } from "./QueryState";

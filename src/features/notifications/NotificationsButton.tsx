@@ -5,17 +5,25 @@ import { useRequireSignIn } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation/routes";
 
+import { useHasUnreadNotifications } from "./queries";
+
 export function NotificationsButton(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requireSignIn = useRequireSignIn();
-  const openNotifications = (): void => navigation.navigate("Notifications");
+  const hasUnread = useHasUnreadNotifications();
+
+  function openNotifications(): void {
+    const onSignedIn = (): void => navigation.navigate("Notifications");
+    if (requireSignIn({ onSignedIn })) onSignedIn();
+  }
 
   return (
     <AppIconButton
       icon="bell-outline"
-      label={t("notifications.title")}
-      onPress={() => requireSignIn({ onSignedIn: openNotifications }) && openNotifications()}
+      label={t(hasUnread ? "notifications.titleWithUnread" : "notifications.title")}
+      hasBadge={hasUnread}
+      onPress={openNotifications}
     />
   );
 }

@@ -1,4 +1,7 @@
+import type { Schemas } from "@/api";
+
+/** Something that can be reported, removed and appealed. */
 export interface Target {
-  targetType: "article" | "insight" | "reply" | "user";
+  targetType: Schemas["TargetType"];
   targetId: string;
 }

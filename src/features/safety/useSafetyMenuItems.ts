@@ -5,6 +5,7 @@ import { navigationRef } from "@/navigation/navigationRef";
 import type { MenuItem } from "@/platform";
 import { useSessionStore } from "@/stores/sessionStore";
 
+import { useBlockUser } from "./blocks";
 import type { Target } from "./target";
 
 interface SafetyMenuSubject extends Target {
@@ -17,20 +18,31 @@ export function useSafetyMenuItems({ author, ...target }: SafetyMenuSubject): Me
   const { t } = useTranslation();
   const viewerId = useSessionStore((state) => state.user?.id);
   const requireSignIn = useRequireSignIn();
+  const blockUser = useBlockUser();
   if (!author || author.id === viewerId) return [];
 
-  const openReport = (): void =>
-    navigationRef.navigate("Report", {
-      ...target,
-      authorId: author.id,
-      authorName: author.displayName,
-    });
+  const { id: authorId, displayName: authorName } = author;
+
+  function runAsMember(action: () => void): void {
+    function onSignedIn(): void {
+      // A guest may turn out to be the author.
+      if (useSessionStore.getState().user?.id !== authorId) action();
+    }
+    if (requireSignIn({ onSignedIn })) action();
+  }
 
   return [
     {
       id: "report",
       title: t("safety.report.action"),
-      onSelect: () => requireSignIn({ onSignedIn: openReport }) && openReport(),
+      onSelect: () =>
+        runAsMember(() => navigationRef.navigate("Report", { ...target, authorId, authorName })),
+    },
+    {
+      id: "block",
+      title: t("safety.block.action", { name: authorName }),
+      isDestructive: true,
+      onSelect: () => runAsMember(() => blockUser(author)),
     },
   ];
 }

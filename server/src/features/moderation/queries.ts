@@ -96,8 +96,9 @@ export async function getModerationContext(
   const context = await database.queryRow<ModerationContext>(sql`
     SELECT (SELECT to_json(item) FROM (SELECT ${itemColumns}) item) AS item,
       (SELECT to_json(article) FROM (
-        SELECT id, topic_id AS "topicId", language, title, teaser, sections, takeaway
-        FROM articles WHERE id = t.article_id AND status <> 'deleted'
+        SELECT id, topic_id AS "topicId", language, title, teaser, sections, takeaway,
+          word_count AS "wordCount", ${selectAuthor(sql`a.author_id`)} AS author
+        FROM articles a WHERE id = t.article_id AND status <> 'deleted'
       ) article) AS article,
       (SELECT coalesce(json_agg(report), '[]') FROM (
         SELECT id, rule_id AS "ruleId", note, created_at AS "createdAt",

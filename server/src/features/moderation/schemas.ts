@@ -115,7 +115,13 @@ export const moderationContextSchema = z
   .object({
     item: moderationItemSchema,
     article: z
-      .object({ id: idSchema, topicId: topicIdSchema, ...articleTextSchema.shape })
+      .object({
+        id: idSchema,
+        topicId: topicIdSchema,
+        author: authorSchema,
+        wordCount: countSchema,
+        ...articleTextSchema.shape,
+      })
       .nullable(),
     reports: z.array(reportSchema),
     authorDecisions: z.array(decisionSchema),

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from "react";
+
+import { useErrorMessage } from "@/api";
+import { AppButton, AppText, AppTextInput } from "@/components/primitives";
+import { OfflineBanner, ScreenHeader, ScrollScreen, useSnackbar } from "@/components/shared";
+import { TEXT_LIMITS } from "@/constants";
+import { useTranslation } from "@/i18n";
+import { isLengthValid } from "@/utils/text";
+
+import { useAppealMutation, type Removal } from "./removals";
+import { RemovalSummary } from "./RemovalSummary";
+import type { Target } from "./target";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
+
+interface AppealFormProps {
+  target: Target;
+  removal: Removal;
+}
+
+export function AppealForm({ target, removal }: AppealFormProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const showSnackbar = useSnackbar();
+  const [text, setText] = useState("");
+  const appeal = useAppealMutation(target);
+  useDiscardConfirmation(text);
+
+  async function sendAppeal(): Promise<void> {
+    try {
+      await appeal.mutateAsync(text);
+      showSnackbar(t("safety.appeal.sent"));
+    } catch (error) {
+      showSnackbar(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <ScrollScreen
+      header={<ScreenHeader />}
+      footer={
+        <AppButton
+          label={t("safety.appeal.send")}
+          disabled={!isLengthValid(text, TEXT_LIMITS.appeal, "paragraphs")}
+          loading={appeal.isPending}
+          onPress={sendAppeal}
+        />
+      }
+    >
+      <OfflineBanner />
+      <RemovalSummary targetType={target.targetType} removal={removal} />
+      <AppTextInput
+        label={t("safety.appeal.label")}
+        placeholder={t("safety.appeal.placeholder")}
+        value={text}
+        onChangeText={setText}
+        limits={TEXT_LIMITS.appeal}
+        format="paragraphs"
+        multiline
+        minLines={3}
+      />
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t("safety.appeal.hint")}
+      </AppText>
+    </ScrollScreen>
+  );
+}
