@@ -6,8 +6,6 @@ import { createRouter } from "./http/router.ts";
 import { routes } from "./routes.ts";
 import type { Services } from "./services.ts";
 
-const MAX_JSON_BODY_SIZE = "256kb";
-
 /** `middleware` runs before the routes; the dev entry passes the preview's CORS permission. */
 export function createApp(services: Services, middleware: RequestHandler[] = []): Express {
   const app = express();
@@ -19,7 +17,6 @@ export function createApp(services: Services, middleware: RequestHandler[] = [])
     next();
   });
   app.use(createRequestLogging(services.logger), helmet(), ...middleware);
-  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
   app.use(createRouter(routes, services));
   app.use(handleUnknownRoute);
   app.use(handleError);

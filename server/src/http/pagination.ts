@@ -7,9 +7,12 @@ export const PAGE_SIZE = 20;
 export const cursorSchema = z.base64url().max(4096);
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });
 
-/** Keyset positions. The lower bound excludes the year 0, which PostgreSQL rejects. */
 export const sequencePositionSchema = z.int().min(0);
-export const timePositionSchema = z.iso.datetime({ offset: true }).refine((time) => time >= "1970");
+/** A time in UTC. The bounds exclude the year 0 and the offsets that PostgreSQL rejects. */
+export const timePositionSchema = z.iso
+  .datetime({ offset: true })
+  .max(32)
+  .regex(/^[1-9].*(Z|\+00:00)$/);
 
 export const timeAndIdPositionSchema = z.tuple([timePositionSchema, idSchema]);
 export type TimePosition = z.infer<typeof timeAndIdPositionSchema>;

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { Services } from "../services.ts";
 import type { Access, Viewer } from "./authentication.ts";
 import type { RateLimit } from "./rateLimits.ts";
-import type { UploadLimit } from "./uploads.ts";
+import type { UploadLimit } from "./body.ts";
 
 export interface RouteContext<Params, Query, Body, RouteViewer> {
   params: Params;

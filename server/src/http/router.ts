@@ -5,7 +5,7 @@ import { authenticateRequest } from "./authentication.ts";
 import { ApiError } from "./errors.ts";
 import { consumeRateLimit, DEFAULT_RATE_LIMIT, getClientAddress } from "./rateLimits.ts";
 import type { Route } from "./route.ts";
-import { receiveUpload, removeUpload } from "./uploads.ts";
+import { receiveJson, receiveUpload, removeUpload } from "./body.ts";
 
 function parseInput(schema: z.ZodType | undefined, input: unknown, inputName: string): unknown {
   if (!schema) return undefined;
@@ -31,6 +31,7 @@ async function handleRequest(
   let result: unknown;
   try {
     if (route.upload) await receiveUpload(request, response, route.upload);
+    else if (route.body) await receiveJson(request, response);
     result = await route.handle({
       params: parseInput(route.params, request.params, "params"),
       query: parseInput(route.query, request.query, "query"),

@@ -1,4 +1,4 @@
-import sql, { type Sql } from "sql-template-tag";
+import sql from "sql-template-tag";
 import type { Queryable } from "../database/database.ts";
 import type { Services } from "../services.ts";
 
@@ -7,13 +7,8 @@ export interface Job<Payload = void> {
   name: string;
   /** A cron expression in UTC. A scheduled job also runs when a server process starts. */
   schedule?: string;
-  /** `attemptNumber` starts at 1. A job that throws is retried with exponential backoff. */
-  run(services: Services, payload: Payload, attemptNumber: number): Promise<void>;
-}
-
-/** A SQL expression that enqueues `job` and yields its id, for a statement that makes the write. */
-export function buildEnqueueExpression<Payload>(job: Job<Payload>, payload: Sql): Sql {
-  return sql`(graphile_worker.add_job(${job.name}, ${payload})).id`;
+  /** A job that throws is retried with exponential backoff. */
+  run(services: Services, payload: Payload): Promise<void>;
 }
 
 /** Pass the transaction of the write that causes the job, so that both commit or neither does. */
@@ -22,6 +17,7 @@ export async function enqueueJob<Payload>(
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const payloadJson = JSON.stringify(payload ?? {});
-  await transaction.execute(sql`SELECT ${buildEnqueueExpression(job, sql`${payloadJson}`)}`);
+  await transaction.execute(
+    sql`SELECT FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload ?? {})})`,
+  );
 }

@@ -5,7 +5,7 @@ import type { Job } from "./job.ts";
 const JOB_LOCK_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** A killed process leaves its jobs locked, and the queue alone would wait four hours for them. */
-const unlockAbandonedJobs: Job = {
+export const unlockAbandonedJobs: Job = {
   name: "unlockAbandonedJobs",
   schedule: "*/5 * * * *",
   async run({ database, clock }) {
@@ -16,7 +16,7 @@ const unlockAbandonedJobs: Job = {
   },
 };
 
-const purgeExpiredRows: Job = {
+export const purgeExpiredRows: Job = {
   name: "purgeExpiredRows",
   schedule: "7 * * * *",
   async run({ database, clock }) {

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import {
   Logger,
   parseCronItems,
@@ -6,26 +7,25 @@ import {
   type RunnerOptions,
   type Task,
 } from "graphile-worker";
+import { SECOND_MS } from "../clock.ts";
 import { createPool } from "../database/pool.ts";
+import { checkPendingPosts } from "../features/checks/postChecks.ts";
 import type { Services } from "../services.ts";
 import { enqueueJob, type Job } from "./job.ts";
 import { jobs } from "./registry.ts";
 
-// Enough workers that slow translations leave some free for checking posts.
-const CONCURRENCY = 10;
-const POOL_SIZE = 4;
-// Jobs are fetched and completed in batches, which saves two queries per job under load.
-const FETCH_BATCH_SIZE = 50;
-const COMPLETION_BATCH_DELAY_MS = 50;
+const CONCURRENCY = 4;
+const POST_POLL_INTERVAL_MS = 150;
+const POST_RETRY_DELAY_MS = SECOND_MS;
 
 export interface Worker {
   close(): Promise<void>;
 }
 
 function createTask(services: Services, job: Job<unknown>): Task {
-  return async (payload, helpers) => {
+  return async (payload) => {
     try {
-      await job.run(services, payload, helpers.job.attempts);
+      await job.run(services, payload);
     } catch (err) {
       services.logger.error({ err, job: job.name }, "job failed");
       // The queue stores and logs the thrown message, and the original can quote user text.
@@ -44,10 +44,23 @@ function createRunnerOptions(services: Services): RunnerOptions {
   };
 }
 
+async function pollPendingPosts(services: Services, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      await checkPendingPosts(services, signal);
+      await delay(POST_POLL_INTERVAL_MS);
+    } catch (err) {
+      services.logger.error({ err }, "checking pending posts failed");
+      await delay(POST_RETRY_DELAY_MS);
+    }
+  }
+}
+
+/** Runs the queued jobs, the scheduled jobs and the check of pending posts. */
 export async function startWorker(services: Services): Promise<Worker> {
   const scheduledJobs = jobs.flatMap((job) => (job.schedule ? [{ job, match: job.schedule }] : []));
   const pgPool = createPool(
-    { connectionString: services.config.DATABASE_URL, max: POOL_SIZE },
+    { connectionString: services.config.DATABASE_URL, max: CONCURRENCY },
     services.logger,
   );
   const runner = await run({
@@ -57,25 +70,23 @@ export async function startWorker(services: Services): Promise<Worker> {
     parsedCronItems: parseCronItems(
       scheduledJobs.map(({ job, match }) => ({ task: job.name, match })),
     ),
-    preset: {
-      worker: {
-        localQueue: { size: FETCH_BATCH_SIZE },
-        completeJobBatchDelay: COMPLETION_BATCH_DELAY_MS,
-      },
-    },
   });
   for (const { job } of scheduledJobs) await enqueueJob(services.database, job, undefined);
+  const pollingController = new AbortController();
+  const polling = pollPendingPosts(services, pollingController.signal);
 
   return {
     async close() {
-      await runner.stop();
+      pollingController.abort();
+      await Promise.all([polling, runner.stop()]);
       await pgPool.end();
     },
   };
 }
 
-/** Runs the jobs that are due, including those that they enqueue, and returns. */
+/** Does once what the worker does continuously, without the scheduled jobs. */
 export async function runDueJobs(services: Services): Promise<void> {
+  await checkPendingPosts(services);
   await runOnce({
     ...createRunnerOptions(services),
     connectionString: services.config.DATABASE_URL,

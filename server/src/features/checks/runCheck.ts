@@ -1,16 +1,15 @@
+import type { Logger } from "pino";
 import type { Violation } from "../contentCheck/contentCheck.ts";
-
-const MAX_ATTEMPT_COUNT = 3;
 
 /** A flag for a moderator that names no suspected rule. */
 export const UNSPECIFIED_VIOLATION: Violation = { ruleId: null, matchedText: null };
 
-/** Runs `check`. An error is rethrown for a retry, and on the last attempt flags the item. */
-export function runCheck(check: () => Violation | null, attemptNumber: number): Violation | null {
+/** Runs `check`. It is deterministic, so a failure would repeat: the item is flagged at once. */
+export function runCheck(logger: Logger, check: () => Violation | null): Violation | null {
   try {
     return check();
-  } catch (error) {
-    if (attemptNumber < MAX_ATTEMPT_COUNT) throw error;
+  } catch (err) {
+    logger.error({ err }, "content check failed");
     return UNSPECIFIED_VIOLATION;
   }
 }

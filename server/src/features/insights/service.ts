@@ -1,10 +1,8 @@
 import sql from "sql-template-tag";
 import type { Queryable } from "../../database/database.ts";
 import { ApiError } from "../../http/errors.ts";
-import { enqueueJob } from "../../jobs/job.ts";
 import type { Services } from "../../services.ts";
 import { createArticleUnavailableError } from "../articles/queries.ts";
-import { checkInsight } from "../checks/jobs.ts";
 import { followDiscussion, unfollowDiscussion } from "../follows/queries.ts";
 import { clampLocalDate } from "./localDate.ts";
 import {
@@ -58,7 +56,6 @@ export function createInsight(
     const insight = await insertInsight(transaction, { ...input, localDate }, now);
     if (!insight) return resolveRefusedInsert(transaction, input);
     await followDiscussion(transaction, input.userId, input.articleId, now);
-    await enqueueJob(transaction, checkInsight, { id: insight.id });
     return insight;
   });
 }
@@ -83,7 +80,6 @@ export function editInsight(
       const message = `revision must be ${insight.revision}, received ${revision}`;
       throw new ApiError("revision_conflict", message);
     }
-    await enqueueJob(transaction, checkInsight, { id });
     return updateInsightText(transaction, id, text);
   });
 }

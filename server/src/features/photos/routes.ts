@@ -4,7 +4,7 @@ import { ApiError } from "../../http/errors.ts";
 import type { RateLimit } from "../../http/rateLimits.ts";
 import { defineRoute } from "../../http/route.ts";
 import { idParamsSchema } from "../../http/schemas.ts";
-import { getUploadPath } from "../../http/uploads.ts";
+import { getUploadPath } from "../../http/body.ts";
 import { processPhoto } from "../../integrations/photos/processPhoto.ts";
 import { findVisibleObjectKey, insertPhoto } from "./queries.ts";
 import { photoSchema } from "./schemas.ts";

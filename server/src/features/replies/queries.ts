@@ -6,7 +6,6 @@ import {
   isThreadVisible,
   selectAccessInsightId,
 } from "../../database/visibility.ts";
-import { buildCheckExpression, checkReply } from "../checks/jobs.ts";
 import { selectAuthor } from "../me/queries.ts";
 import type { NewReply, Reply } from "./schemas.ts";
 
@@ -39,27 +38,22 @@ export interface ReplyInput extends NewReply {
   insightId: string;
 }
 
-/** Stores the reply and enqueues its check. Returns undefined when refused or the id is taken. */
-export async function insertReply(
+/** Returns undefined when refused or the id is taken. */
+export function insertReply(
   database: Queryable,
   { id, userId, insightId, text }: ReplyInput,
   now: Date,
 ): Promise<Reply | undefined> {
-  const row = await database.queryRow<{ reply: Reply }>(sql`
-    WITH r AS (
-      INSERT INTO replies
-        (id, user_id, article_id, insight_id, author_insight_id, text, status, created_at)
-      SELECT ${id}, ${userId}, a.id, parent.id, access.id, ${text}, 'pending', ${now}
-      FROM insights parent JOIN articles a ON a.id = parent.article_id,
-        LATERAL ${selectAccessInsightId(userId, sql`a.id`)} access
-      WHERE parent.id = ${insightId}
-        AND ${isArticlePublic(userId, "a")} AND ${isThreadVisible(userId, "parent")}
-      ON CONFLICT DO NOTHING
-      RETURNING *
-    )
-    SELECT to_json(reply) AS reply, ${buildCheckExpression(checkReply)}
-    FROM (SELECT ${listReplyColumns("r")} FROM r) reply`);
-  return row?.reply;
+  return database.queryRow(sql`
+    INSERT INTO replies AS r
+      (id, user_id, article_id, insight_id, author_insight_id, text, status, created_at)
+    SELECT ${id}, ${userId}, a.id, parent.id, access.id, ${text}, 'pending', ${now}
+    FROM insights parent JOIN articles a ON a.id = parent.article_id,
+      LATERAL ${selectAccessInsightId(userId, sql`a.id`)} access
+    WHERE parent.id = ${insightId}
+      AND ${isArticlePublic(userId, "a")} AND ${isThreadVisible(userId, "parent")}
+    ON CONFLICT DO NOTHING
+    RETURNING ${listReplyColumns("r")}`);
 }
 
 export interface StoredReply {

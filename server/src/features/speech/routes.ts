@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { RateLimit } from "../../http/rateLimits.ts";
 import { defineRoute } from "../../http/route.ts";
 import { languageSchema } from "../../http/schemas.ts";
-import { getUploadPath } from "../../http/uploads.ts";
+import { getUploadPath } from "../../http/body.ts";
 import { splitTranscript } from "./splitTranscript.ts";
 
 // Six minutes take about 3 MB as the app's AAC, and 12 MB as 16 kHz WAV.
