@@ -11,6 +11,7 @@ import { SettingsSyncRunner } from "@/features/account/SettingsSyncRunner";
 import { ReadEventUploader } from "@/features/article/ReadEventUploader";
 import { DraftSyncRunner } from "@/features/composer/DraftSyncRunner";
 import { DiscussionEventListener } from "@/features/discussion/DiscussionEventListener";
+import { JournalPrefetcher } from "@/features/journal/JournalPrefetcher";
 import { SessionExpiryNotice } from "@/features/signIn/SessionExpiryNotice";
 import { WriteQueueRunner } from "@/features/writeQueue/WriteQueueRunner";
 import { I18nProvider } from "@/i18n";
@@ -51,6 +52,7 @@ export function App({ services }: AppProps): ReactElement | null {
                   <RootNavigator />
                   <SessionExpiryNotice />
                   <WriteQueueRunner />
+                  <JournalPrefetcher />
                   <DiscussionEventListener />
                   <ReadEventUploader />
                   <DraftSyncRunner />

@@ -7,6 +7,7 @@ import { feedRoutes } from "./feed";
 import { followRoutes } from "./follows";
 import { insightRoutes } from "./insights";
 import { journalRoutes } from "./journal";
+import { linkRoutes } from "./links";
 import { meRoutes } from "./me";
 import { moderationRoutes } from "./moderation";
 import { notificationRoutes } from "./notifications";
@@ -29,6 +30,7 @@ export const FAKE_ROUTES: FakeRoute[] = [
   ...replyRoutes,
   ...discussionRoutes,
   ...journalRoutes,
+  ...linkRoutes,
   ...draftRoutes,
   ...photoRoutes,
   ...speechRoutes,

@@ -1,13 +1,21 @@
 import type { ReactElement } from "react";
 
-import { ScreenTitle, ScrollScreen } from "@/components/shared";
-import { useTranslation } from "@/i18n";
+import { Screen } from "@/components/shared";
+import { EmptyJournal } from "@/features/journal/EmptyJournal";
+import { JournalHeader } from "@/features/journal/JournalHeader";
+import { MemberJournal } from "@/features/journal/MemberJournal";
+import { useIsSignedIn } from "@/stores/sessionStore";
 
 export function JournalScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollScreen>
-      <ScreenTitle title={t("common.tabs.journal")} />
-    </ScrollScreen>
+  const isSignedIn = useIsSignedIn();
+
+  return isSignedIn ? (
+    <Screen>
+      <MemberJournal />
+    </Screen>
+  ) : (
+    <Screen header={<JournalHeader />}>
+      <EmptyJournal />
+    </Screen>
   );
 }
