@@ -21,7 +21,7 @@ export function getVisibleArticle(context: FakeContext, articleId: string): Arti
     ({ author }) => author.id === viewer?.id || viewer?.role === "moderator",
   );
   const articles = [...listPublishedArticles(context), ...hiddenArticles];
-  return articles.find(({ id }) => id === articleId) ?? refuse(404, "not_found");
+  return articles.find(({ id }) => id === articleId) ?? refuse(404, "article_unavailable");
 }
 
 export const articleRoutes: FakeRoute[] = [

@@ -11,7 +11,7 @@ import type { ScreenProps } from "@/navigation";
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
   const query = useArticleQuery(route.params.articleId);
   // The cache keeps an article after the server has stopped serving it.
-  const isUnavailable = hasErrorCode(query.error, "not_found");
+  const isUnavailable = hasErrorCode(query.error, "article_unavailable");
 
   if (query.data && !isUnavailable) return <ArticleView key={query.data.id} article={query.data} />;
   return (

@@ -20,7 +20,7 @@ export function ArticleStatsScreen({
   const articleQuery = useArticleQuery(articleId);
   const statsQuery = useStatsQuery(articleId);
 
-  if (hasErrorCode(statsQuery.error, "not_found")) {
+  if (hasErrorCode(statsQuery.error, "not_found", "article_unavailable")) {
     return (
       <Screen header={<ScreenHeader title={t("stats.title")} />}>
         <ArticleUnavailable />

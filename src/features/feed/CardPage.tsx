@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, type View } from "react-native";
 
+import { useReadEventStore } from "@/features/article/readEvents";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
 
@@ -24,6 +25,7 @@ export const CardPage = memo(function CardPage({
 }: CardPageProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isFinished = useReadEventStore((state) => state.history.finished.includes(card.id));
   const cardRef = useRef<View>(null);
 
   useEffect(() => {
@@ -36,6 +38,7 @@ export const CardPage = memo(function CardPage({
     <FeedCard
       ref={cardRef}
       card={card}
+      isFinished={isFinished}
       onPress={() => navigation.navigate("Article", { articleId: card.id })}
       accessibilityActions={[
         { name: "next", label: t("feed.nextCard") },

@@ -35,6 +35,8 @@ interface FeedCardProps extends Pick<
   "accessibilityActions" | "onAccessibilityAction"
 > {
   card: DisplayedCard;
+  /** Marks an article that the reader has read to its end. */
+  isFinished?: boolean;
   /** Without it the card is not a control, as in a preview. */
   onPress?: () => void;
   /** Sets the card's height. Text that does not fit scrolls inside the card. */
@@ -43,8 +45,16 @@ interface FeedCardProps extends Pick<
 }
 
 const COMPACT_WINDOW_HEIGHT = 660;
+// A swipe starts within this delay, so it does not highlight the card.
+const PRESS_DELAY_MS = 80;
 
-export function FeedCard({ card, onPress, style, ...props }: FeedCardProps): ReactElement {
+export function FeedCard({
+  card,
+  isFinished = false,
+  onPress,
+  style,
+  ...props
+}: FeedCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fill } = useTopicTheme(card.topicId);
@@ -53,11 +63,17 @@ export function FeedCard({ card, onPress, style, ...props }: FeedCardProps): Rea
 
   return (
     <View style={[styles.card, { backgroundColor: fill }, style]}>
-      <ScrollView nestedScrollEnabled bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        scrollsToTop={false}
+        nestedScrollEnabled
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+      >
         <Pressable
           {...props}
           role={onPress ? "button" : undefined}
           onPress={onPress}
+          unstable_pressDelay={PRESS_DELAY_MS}
           style={({ pressed }) => [
             styles.content,
             isCompact && styles.compactContent,
@@ -101,11 +117,13 @@ export function FeedCard({ card, onPress, style, ...props }: FeedCardProps): Rea
                 {card.author.displayName}
               </AppText>
               <AppText variant="caption" color="onTopicVariant">
-                {t("common.readingTime", { count: getReadingMinutes(card.wordCount) })}
+                {isFinished
+                  ? t("feed.finished")
+                  : t("common.readingTime", { count: getReadingMinutes(card.wordCount) })}
               </AppText>
             </View>
             <View style={styles.arrow}>
-              <AppIcon name="arrow-right" style={{ color: fill }} />
+              <AppIcon name={isFinished ? "check" : "arrow-right"} style={{ color: fill }} />
             </View>
           </View>
         </Pressable>

@@ -85,6 +85,7 @@ export function FeedCards({
         onRefresh={onRefresh}
         lastPage={
           <ScrollView
+            scrollsToTop={false}
             nestedScrollEnabled
             bounces={false}
             style={styles.lastPage}

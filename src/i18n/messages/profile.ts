@@ -34,7 +34,7 @@ export const profile = defineMessages({
     following: "במעקב",
     followHint: "מאמרים חדשים מאת {{name}} יופיעו בלשונית ״במעקב״",
     unfollowHint: "הפסקת המעקב אחרי {{name}}",
-    followerCount: { one: "עוקב אחד", two: "שני עוקבים", other: "{{count}} עוקבים" },
+    followerCount: { one: "1 עוקב/ת", two: "2 עוקבים", other: "{{count}} עוקבים" },
     articleCount: { one: "מאמר אחד", two: "שני מאמרים", other: "{{count}} מאמרים" },
     articles: "מאמרים",
     myArticles: "המאמרים שלך",
