@@ -19,6 +19,7 @@ import {
   type StoredMember,
   type StoredPost,
 } from "./queries.ts";
+import { insertReadings } from "./readings.ts";
 import { insertReviews } from "./reviews.ts";
 
 export interface SampleData {
@@ -26,7 +27,7 @@ export interface SampleData {
   articles: Record<ArticleKey, StoredArticle>;
 }
 
-const STARTER_ARTICLES_PATH = fileURLToPath(
+export const STARTER_ARTICLES_PATH = fileURLToPath(
   new URL("../../content/starter-articles.json", import.meta.url),
 );
 // Older than every journal entry.
@@ -134,6 +135,8 @@ export async function loadSampleData({
       await insertDiscussion(transaction, sample, articleKey);
     }
     await insertJournals(transaction, sample, now);
+    const articleIds = Object.values(sample.articles).map(({ id }) => id);
+    await insertReadings(transaction, articleIds, now);
   });
   await insertReviews(database, sample, now);
   return sample;
