@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { getCurrentRouteName, renderScreen, SAMPLE_ARTICLES, SAMPLE_USERS } from "@test/support";
+
+const { member, writer } = SAMPLE_USERS;
+
+function openProfile(user) {
+  return renderScreen("Profile", { userId: writer.id }, { user });
+}
+
+async function openEditor() {
+  const app = await openProfile(writer);
+  fireEvent.press(await screen.findByRole("button", { name: "Edit profile" }));
+  return app;
+}
+
+async function saveField(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.press(await screen.findByRole("button", { name: "Save", disabled: false }));
+}
+
+describe("a writer's profile", () => {
+  it("opens an article in any language", async () => {
+    await openProfile(member);
+
+    fireEvent.press(await screen.findByText(SAMPLE_ARTICLES.hebrew.title));
+
+    expect(await screen.findByText(SAMPLE_ARTICLES.hebrew.takeaway)).toBeOnTheScreen();
+  });
+
+  it("counts a new follower", async () => {
+    await openProfile(member);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Follow" }));
+
+    expect(await screen.findByText("1 follower · 4 articles")).toBeOnTheScreen();
+  });
+
+  it("says when the profile is not available", async () => {
+    await renderScreen("Profile", { userId: "unknown" });
+
+    expect(await screen.findByText("This profile isn't available")).toBeOnTheScreen();
+  });
+});
+
+describe("editing one's profile", () => {
+  it("shows the saved bio, on one line, on the profile", async () => {
+    await openEditor();
+
+    await saveField("Bio", " Physiologist.\nWalker. ");
+
+    expect(await screen.findByText("Physiologist. Walker.")).toBeOnTheScreen();
+    expect(getCurrentRouteName()).toBe("Profile");
+  });
+
+  it("names the rule that a refused bio breaks, and keeps the text", async () => {
+    const { backend } = await openEditor();
+    backend.api.setFault("PATCH /me", {
+      type: "refuse",
+      status: 422,
+      code: "content_rejected",
+      details: { field: "bio", ruleId: "advertising" },
+    });
+
+    await saveField("Bio", "Buy my course");
+
+    expect(await screen.findByText(/advertising/i)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Bio")).toHaveDisplayValue("Buy my course");
+  });
+
+  it("can save again after a network failure", async () => {
+    const { backend } = await openEditor();
+    backend.api.setFault("PATCH /me", { type: "fail" });
+    await saveField("Bio", "Physiologist.");
+    await screen.findByText(/connection/);
+    backend.api.clearFault("PATCH /me");
+
+    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+    await waitFor(() => expect(getCurrentRouteName()).toBe("Profile"));
+  });
+
+  it("does not save an empty name", async () => {
+    await openEditor();
+
+    fireEvent.changeText(await screen.findByLabelText("Display name"), "");
+
+    expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+  });
+
+  it("asks before discarding changes", async () => {
+    await openEditor();
+    fireEvent.changeText(await screen.findByLabelText("Bio"), "Physiologist.");
+    await screen.findByRole("button", { name: "Save", disabled: false });
+
+    fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+    expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+    expect(getCurrentRouteName()).toBe("EditProfile");
+  });
+});
