@@ -80,10 +80,10 @@ describe("editing one's profile", () => {
     await waitFor(() => expect(getCurrentRouteName()).toBe("Profile"));
   });
 
-  it("does not save an empty name", async () => {
+  it("does not save a blank name", async () => {
     await openEditor();
 
-    fireEvent.changeText(await screen.findByLabelText("Display name"), "");
+    fireEvent.changeText(await screen.findByLabelText("Display name"), "  ");
 
     expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();

@@ -12,7 +12,7 @@ import {
 import { TEXT_LIMITS } from "@/constants";
 import { useTranslation } from "@/i18n";
 import type { CurrentUser } from "@/stores/sessionStore";
-import { isLengthValid } from "@/utils/text";
+import { countCharacters, isLengthValid } from "@/utils/text";
 
 import { useProfileForm } from "./useProfileForm";
 
@@ -45,8 +45,10 @@ export function EditProfileForm({ user }: EditProfileFormProps): ReactElement {
         control={control}
         name="displayName"
         rules={{
-          required: t("profile.edit.nameRequired"),
-          validate: (name) => isLengthValid(name, TEXT_LIMITS.displayName),
+          validate: {
+            isPresent: (name) => countCharacters(name) > 0 || t("profile.edit.nameRequired"),
+            isWithinLimit: (name) => isLengthValid(name, TEXT_LIMITS.displayName),
+          },
         }}
         render={({ field, fieldState }) => (
           <AppTextInput
