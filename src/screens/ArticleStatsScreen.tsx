@@ -39,7 +39,9 @@ export function ArticleStatsScreen({
       <QueryState query={statsQuery} skeleton={<StatsSkeleton />}>
         {(stats) => (
           <QueryState query={articleQuery} skeleton={<StatsSkeleton />}>
-            {(article) => <StatsView article={article} stats={stats} />}
+            {(article) => (
+              <StatsView article={article} stats={stats} onRefresh={statsQuery.refetch} />
+            )}
           </QueryState>
         )}
       </QueryState>

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { RefreshControl } from "react-native";
 
 import { describeReach } from "@/features/stats/reach";
 import { createTranslator } from "@/i18n";
@@ -24,6 +25,16 @@ describe("the stats screen", () => {
     expect(screen.getByLabelText("Opened: 3")).toBeOnTheScreen();
     expect(screen.getByLabelText("Finished: 1")).toBeOnTheScreen();
     expect(screen.getByText("33%")).toBeOnTheScreen();
+  });
+
+  it("updates the counts on a pull to refresh", async () => {
+    const { backend } = await openStats();
+    await screen.findByLabelText("Seen: 0");
+    getReadEvents(backend.state).push({ readerId: "guest", articleId, kind: "seen" });
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByLabelText("Seen: 1")).toBeOnTheScreen();
   });
 
   it("lists readers' insights", async () => {

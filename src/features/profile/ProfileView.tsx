@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import {
   Divider,
   EmptyState,
   OfflineBanner,
-  PagingFooter,
+  PagedList,
   QueryState,
   SectionLabel,
 } from "@/components/shared";
@@ -30,8 +30,8 @@ export function ProfileView({ profile, articlesQuery }: ProfileViewProps): React
   const isOwnProfile = useCurrentUser()?.id === profile.id;
 
   return (
-    <FlatList
-      data={articlesQuery.data}
+    <PagedList
+      query={articlesQuery}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => <ArticleRow card={item} />}
       ItemSeparatorComponent={Divider}
@@ -54,16 +54,12 @@ export function ProfileView({ profile, articlesQuery }: ProfileViewProps): React
           )}
         </QueryState>
       }
-      ListFooterComponent={<PagingFooter query={articlesQuery} />}
-      onEndReached={() => {
-        if (articlesQuery.hasNextPage) void articlesQuery.fetchNextPage({ cancelRefetch: false });
-      }}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm },
   header: { gap: spacing.xl },
 });

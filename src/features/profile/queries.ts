@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -8,7 +9,7 @@ import {
 import { callApi, type Schemas } from "@/api";
 
 export type Profile = Schemas["Profile"];
-export type ProfileArticlesQuery = UseInfiniteQueryResult<Schemas["Card"][]>;
+export type ProfileArticlesQuery = UseInfiniteQueryResult<InfiniteData<Schemas["CardPage"]>>;
 
 export function getProfileKey(userId: string): string[] {
   return ["profile", userId];
@@ -33,6 +34,5 @@ export function useProfileArticlesQuery(userId: string): ProfileArticlesQuery {
       ),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/primitives";
 import {
   Card,
   OfflineBanner,
-  PagingFooter,
+  PagedList,
   QueryState,
   SectionLabel,
   Skeleton,
@@ -22,9 +22,10 @@ import { StatsSummary } from "./StatsSummary";
 interface StatsViewProps {
   article: Article;
   stats: ArticleStats;
+  onRefresh: () => void;
 }
 
-export function StatsView({ article, stats }: StatsViewProps): ReactElement {
+export function StatsView({ article, stats, onRefresh }: StatsViewProps): ReactElement {
   const { t } = useTranslation();
   const insightsQuery = useReaderInsightsQuery(article.id);
   const skeleton = (
@@ -33,9 +34,14 @@ export function StatsView({ article, stats }: StatsViewProps): ReactElement {
     </Skeleton>
   );
 
+  function refreshStats(): ReturnType<typeof insightsQuery.refetch> {
+    onRefresh();
+    return insightsQuery.refetch();
+  }
+
   return (
-    <FlatList
-      data={insightsQuery.data}
+    <PagedList
+      query={{ ...insightsQuery, refetch: refreshStats }}
       keyExtractor={(insight) => insight.id}
       renderItem={({ item }) => <ReaderInsightCard insight={item} />}
       ListHeaderComponent={
@@ -57,17 +63,13 @@ export function StatsView({ article, stats }: StatsViewProps): ReactElement {
           )}
         </QueryState>
       }
-      ListFooterComponent={<PagingFooter query={insightsQuery} />}
-      onEndReached={() => {
-        if (insightsQuery.hasNextPage) void insightsQuery.fetchNextPage({ cancelRefetch: false });
-      }}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  content: { paddingTop: spacing.sm },
   header: { gap: spacing.xl },
   placeholder: { gap: spacing.xs, marginTop: spacing.md },
 });

@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -8,7 +9,9 @@ import {
 import { callApi, type Schemas } from "@/api";
 
 export type ArticleStats = Schemas["ArticleStats"];
-export type ReaderInsightsQuery = UseInfiniteQueryResult<Schemas["ReaderInsight"][]>;
+export type ReaderInsightsQuery = UseInfiniteQueryResult<
+  InfiniteData<Schemas["ReaderInsightPage"]>
+>;
 
 export function useStatsQuery(articleId: string): UseQueryResult<ArticleStats> {
   const params = { path: { id: articleId } };
@@ -29,7 +32,6 @@ export function useReaderInsightsQuery(articleId: string): ReaderInsightsQuery {
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
   });
 }

@@ -16,12 +16,12 @@ export const stats = defineMessages({
     unlimitedAudience: "can get it in their feed",
     reach: {
       needsOpens: {
-        one: "After 1 more reader opens it, and if {{requiredPercent}}% finish, it can reach {{audienceLimit}}.",
+        one: "After 1 more reader opens it, and if {{requiredPercent}}% finish, it can reach {{audienceLimit}} people.",
         other:
-          "After {{count}} more readers open it, and if {{requiredPercent}}% finish, it can reach {{audienceLimit}}.",
+          "After {{count}} more readers open it, and if {{requiredPercent}}% finish, it can reach {{audienceLimit}} people.",
       },
       needsFinishes:
-        "{{percent}}% of its latest readers finished it. At {{requiredPercent}}%, it can reach {{audienceLimit}}.",
+        "{{percent}}% of its latest readers finished it. At {{requiredPercent}}%, it can reach {{audienceLimit}} people.",
       widest: "It has the widest reach an article can have.",
     },
     insights: "What readers took from it",
