@@ -1,4 +1,5 @@
 import type { FileStorage, Services, Sharing } from "@/platform";
+import { sendMultipart } from "@/platform/sendMultipart";
 
 const CACHE_NAME = "asimon.dev.files";
 
@@ -36,26 +37,10 @@ export const fileStorage: FileStorage = {
   },
 };
 
-// fetch reports no upload progress.
 export const uploadFile: Services["uploadFile"] = async (upload) => {
   const form = new FormData();
-  Object.entries(upload.fields ?? {}).forEach(([name, value]) => form.append(name, value));
   form.append(upload.fieldName, await readBlob(upload.fileUri), upload.fieldName);
-  upload.signal?.throwIfAborted();
-
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.open("POST", upload.url);
-    Object.entries(upload.headers).forEach(([name, value]) =>
-      request.setRequestHeader(name, value),
-    );
-    request.upload.onprogress = ({ loaded, total }) => upload.onProgress?.(loaded / total);
-    request.onload = () => resolve({ status: request.status, body: request.responseText });
-    request.onerror = () => reject(new Error(`Upload to ${upload.url} failed`));
-    request.onabort = () => reject(upload.signal?.reason);
-    upload.signal?.addEventListener("abort", () => request.abort());
-    request.send(form);
-  });
+  return sendMultipart(upload, form);
 };
 
 function downloadFile(href: string, fileName: string): void {

@@ -101,14 +101,20 @@ export function uploadToApi<Data>(
   upload: Omit<FileUpload, "url" | "headers">,
 ): Promise<Data> {
   const { apiUrl, uploadFile } = getServices();
+  const { signal, timeoutMs = UPLOAD_TIMEOUT_MS } = upload;
   return sendRequest<Data>(
     async (context) => {
-      const { status, body } = await uploadFile({ ...upload, ...context, url: apiUrl + path });
+      const { status, body } = await uploadFile({
+        ...upload,
+        ...context,
+        timeoutMs,
+        url: apiUrl + path,
+      });
       const response = { status };
       return status < 300
         ? { response, data: JSON.parse(body) }
         : { response, error: parseJson(body) };
     },
-    { signal: upload.signal, timeoutMs: UPLOAD_TIMEOUT_MS },
+    { signal, timeoutMs },
   );
 }

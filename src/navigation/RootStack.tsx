@@ -13,6 +13,7 @@ import { BlockedUsersScreen } from "@/screens/BlockedUsersScreen";
 import { ComposerScreen } from "@/screens/ComposerScreen";
 import { DeleteAccountScreen } from "@/screens/DeleteAccountScreen";
 import { DiscussionScreen } from "@/screens/DiscussionScreen";
+import { DraftLanguageScreen } from "@/screens/DraftLanguageScreen";
 import { EditProfileScreen } from "@/screens/EditProfileScreen";
 import { LanguageSettingsScreen } from "@/screens/LanguageSettingsScreen";
 import { LicencesScreen } from "@/screens/LicencesScreen";
@@ -26,6 +27,7 @@ import { OnboardingTopicsScreen } from "@/screens/OnboardingTopicsScreen";
 import { OnboardingUnderageScreen } from "@/screens/OnboardingUnderageScreen";
 import { PrivacyScreen } from "@/screens/PrivacyScreen";
 import { ProfileScreen } from "@/screens/ProfileScreen";
+import { PublishedScreen } from "@/screens/PublishedScreen";
 import { RemoveItemScreen } from "@/screens/RemoveItemScreen";
 import { ReportScreen } from "@/screens/ReportScreen";
 import { RulesScreen } from "@/screens/RulesScreen";
@@ -64,6 +66,12 @@ export function RootStack({ isOnboardingComplete }: RootStackProps): ReactElemen
           <Stack.Screen name="Discussion" component={DiscussionScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="DraftLanguage" component={DraftLanguageScreen} />
+          <Stack.Screen
+            name="Published"
+            component={PublishedScreen}
+            options={{ animation: "fade" }}
+          />
           <Stack.Screen name="MyArticles" component={MyArticlesScreen} />
           <Stack.Screen name="ArticleStats" component={ArticleStatsScreen} />
           <Stack.Screen name="Notifications" component={NotificationsScreen} />

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { Schemas } from "@/api";
 import type { RuleId } from "@/constants";
 
 export type TabParamList = {
@@ -33,6 +34,11 @@ export type RootStackParamList = {
   EditProfile: undefined;
 
   Composer: { draftId?: string } | undefined;
+  DraftLanguage: { draftId: string };
+  Published: {
+    article: Pick<Schemas["Article"], "id" | "topicId" | "language" | "title" | "status">;
+    isEdit: boolean;
+  };
   Speak: { draftId: string };
   MyArticles: undefined;
   ArticleStats: { articleId: string };

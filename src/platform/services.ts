@@ -53,6 +53,7 @@ export interface FileUpload {
   /** Receives the sent fraction of the body, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
 /**

@@ -1,7 +1,15 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
+import { sendMultipart } from "../sendMultipart";
 import type { FileStorage, Services } from "../services";
+
+declare global {
+  // React Native's XMLHttpRequest reads such a part from its file; the DOM's types lack the overload.
+  interface FormData {
+    append(name: string, file: { uri: string; name: string; type: string }): void;
+  }
+}
 
 function getStorageDirectory(): Directory {
   return new Directory(Paths.document, "attachments");
@@ -32,15 +40,8 @@ export const fileStorage: FileStorage = {
     [getStorageDirectory(), getExportDirectory()].forEach(deleteIfPresent),
 };
 
-export const uploadFile: Services["uploadFile"] = (upload) =>
-  new File(upload.fileUri).upload(upload.url, {
-    uploadType: UploadType.MULTIPART,
-    // A background session on iOS waits for connectivity instead of reporting the failure.
-    sessionType: "foreground",
-    headers: upload.headers,
-    fieldName: upload.fieldName,
-    mimeType: upload.mimeType,
-    parameters: upload.fields,
-    signal: upload.signal,
-    onProgress: ({ bytesSent, totalBytes }) => upload.onProgress?.(bytesSent / totalBytes),
-  });
+export const uploadFile: Services["uploadFile"] = (upload) => {
+  const form = new FormData();
+  form.append(upload.fieldName, { uri: upload.fileUri, name: "upload", type: upload.mimeType });
+  return sendMultipart(upload, form);
+};
