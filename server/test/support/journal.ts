@@ -5,14 +5,21 @@ import type { TestServer } from "./testServer.ts";
 type EntryOptions = Omit<Parameters<typeof createTestInsight>[1], "article" | "user"> & {
   topicId?: TopicId;
   title?: string;
+  articleLanguage?: string;
+  articleStatus?: "published" | "flagged" | "removed";
 };
 
 /** Creates an article, and the user's insight on it. */
 export async function createJournalEntry(
   server: TestServer,
   user: TestUser,
-  { topicId, title, ...options }: EntryOptions = {},
+  { topicId, title, articleLanguage, articleStatus, ...options }: EntryOptions = {},
 ) {
-  const article = await createTestArticle(server, { topicId, title });
+  const article = await createTestArticle(server, {
+    topicId,
+    title,
+    language: articleLanguage,
+    status: articleStatus,
+  });
   return createTestInsight(server, { ...options, article, user });
 }

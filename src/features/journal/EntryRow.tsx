@@ -19,7 +19,7 @@ interface EntryRowProps {
 export const EntryRow = memo(function EntryRow({ entry }: EntryRowProps): ReactElement {
   const { id, text, topicId, article, localDate, status, removalRuleId, queued } = entry;
   const { t } = useTranslation();
-  const { formatDay } = useDateFormatter();
+  const { formatDayOfYear } = useDateFormatter();
   const styles = useStyles();
   const menuItems = useEntryMenuItems(entry);
   const hasMenu = menuItems.length > 0;
@@ -47,7 +47,7 @@ export const EntryRow = memo(function EntryRow({ entry }: EntryRowProps): ReactE
               {article?.title ?? t("journal.articleUnavailable")}
             </AppText>
             <AppText variant="secondary" color="onSurfaceVariant">
-              {formatDay(localDate)}
+              {formatDayOfYear(localDate)}
             </AppText>
           </View>
         </ArticlePressable>
@@ -79,9 +79,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
   badge: { flexDirection: "row" },
-  source: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  source: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
   besideMenu: { paddingEnd: spacing.xxl },
-  title: { flex: 1 },
+  // With large text, the date moves to its own line instead of leaving the title no room.
+  title: { flexGrow: 1, flexBasis: 120 },
   // The menu overlaps the pressable instead of being inside it, which would hide it from VoiceOver.
   menu: { position: "absolute", end: spacing.sm, bottom: spacing.xs },
   details: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },

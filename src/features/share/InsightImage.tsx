@@ -28,9 +28,9 @@ interface InsightImageProps {
 export const IMAGE_ASPECT_RATIO = 4 / 5;
 // The lengths below are for this width and scale with `width`, so every phone makes one image.
 const REFERENCE_WIDTH = 352;
-const FULL_SIZE_CHARACTER_COUNT = 75;
+const FULL_SIZE_CHARACTER_COUNT = 95;
 
-/** The text's area stays about constant, so FittedText seldom needs more than one layout pass. */
+/** The text's area stays about constant, so FittedText needs few layout passes. */
 function getTextScale(text: string): number {
   return Math.min(1, Math.sqrt(FULL_SIZE_CHARACTER_COUNT / countCharacters(text)));
 }

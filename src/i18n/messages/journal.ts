@@ -11,7 +11,7 @@ export const journal = defineMessages({
     openArticleHint: "Opens the article",
     entryMenu: "Options for “{{text}}”",
     offline: "You're offline. This is your saved journal.",
-    emptyTitle: "Your insights will collect here.",
+    emptyTitle: "Your insights will collect\u00A0here.",
     emptyMessage: "Read an article, then write one sentence about what you took from it.",
     guestMessage: "Sign in, and every sentence you write after reading is kept, month by month.",
     findIdea: "Find an idea",
