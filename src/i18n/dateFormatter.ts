@@ -16,6 +16,8 @@ export interface DateFormatter {
   formatRelativeTime: (isoDate: string) => string;
   /** "Today", "Yesterday", "7 Jan" or "7 Jan 2025". */
   formatDay: (isoDate: string) => string;
+  /** As `formatDay`, without the year: for a list under month headings. */
+  formatDayOfYear: (isoDate: string) => string;
   /** "8 January" or "8 January 2025". */
   formatDate: (isoDate: string) => string;
   /** "January" or "January 2025". */
@@ -42,11 +44,14 @@ export function createDateFormatter(
     return format(date, fullPattern, { locale: LOCALES[language] });
   }
 
-  function formatDay(isoDate: string): string {
+  function findDayName(isoDate: string): string | undefined {
     const dayCount = differenceInCalendarDays(getNow(), parseISO(isoDate));
     if (dayCount === 0) return t("dates.today");
-    if (dayCount === 1) return t("dates.yesterday");
-    return formatWithPattern(isoDate, patterns.day);
+    return dayCount === 1 ? t("dates.yesterday") : undefined;
+  }
+
+  function formatDay(isoDate: string): string {
+    return findDayName(isoDate) ?? formatWithPattern(isoDate, patterns.day);
   }
 
   function formatRelativeTime(isoDate: string): string {
@@ -62,6 +67,9 @@ export function createDateFormatter(
   return {
     formatRelativeTime,
     formatDay,
+    formatDayOfYear: (isoDate) =>
+      findDayName(isoDate) ??
+      format(parseISO(isoDate), patterns.day, { locale: LOCALES[language] }),
     formatDate: (isoDate) => formatWithPattern(isoDate, patterns.date),
     formatMonth: (isoDate) => formatWithPattern(isoDate, patterns.month),
   };

@@ -123,6 +123,12 @@ describe("entries", () => {
     },
   );
 
+  it("dates an entry without the year, which its month's heading has", async () => {
+    await renderJournal([OLD_ENTRY]);
+
+    expect(await screen.findByText("4 Sep")).toBeOnTheScreen();
+  });
+
   it("labels a flagged entry", async () => {
     await renderJournal([{ status: "flagged" }]);
 
