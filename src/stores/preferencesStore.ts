@@ -12,7 +12,6 @@ interface PreferencesState {
   isOnboardingComplete: boolean;
   setUiLanguage: (uiLanguage: UiLanguage) => void;
   setTopics: (topics: TopicId[]) => void;
-  setTranslationsOn: (translationsOn: boolean) => void;
   confirmAge: () => void;
   completeOnboarding: () => void;
 }
@@ -33,7 +32,6 @@ export const usePreferencesStore = createPersistedStore<PreferencesState>(
     isOnboardingComplete: false,
     setUiLanguage: (uiLanguage) => set({ uiLanguage }),
     setTopics: (topics) => set({ topics }),
-    setTranslationsOn: (translationsOn) => set({ translationsOn }),
     confirmAge: () => set({ isAgeConfirmed: true }),
     completeOnboarding: () => set({ isOnboardingComplete: true }),
   }),

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppButton } from "@/components/primitives";
 import { EmptyState } from "@/components/shared";
 import { TOPIC_IDS } from "@/constants";
+import { useChangeSettings } from "@/features/account";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
-import { usePreferencesStore } from "@/stores/preferencesStore";
 import { spacing } from "@/theme";
 
 import { useFeedSettings } from "./queries";
@@ -25,7 +25,7 @@ export function ForYouEnd({ isEmpty, isRefreshing, onRefresh }: ForYouEndProps):
   const navigation = useAppNavigation();
   const openComposer = useOpenComposer();
   const { topics, translationsOn } = useFeedSettings();
-  const setTranslationsOn = usePreferencesStore((state) => state.setTranslationsOn);
+  const changeSettings = useChangeSettings();
   const canAddTopics = topics.length < TOPIC_IDS.length;
   const emptyTitle = t(canAddTopics ? "feed.empty.title" : "feed.empty.allTopicsTitle");
 
@@ -50,7 +50,7 @@ export function ForYouEnd({ isEmpty, isRefreshing, onRefresh }: ForYouEndProps):
             compact
             icon="translate"
             label={t("feed.turnOnTranslations")}
-            onPress={() => setTranslationsOn(true)}
+            onPress={() => changeSettings({ translationsOn: true })}
           />
         )}
         <AppButton
