@@ -9,6 +9,15 @@ import { RESTORE_PERIOD_DAYS } from "../me/queries.ts";
 import { removeOrphanPhotos } from "../photos/jobs.ts";
 import { eraseReplies } from "../replies/queries.ts";
 
+export async function findActiveUserId(
+  database: Queryable,
+  email: string,
+): Promise<string | undefined> {
+  const user = await database.queryRow<{ id: string }>(sql`
+    SELECT id FROM users WHERE email = ${email} AND deleted_at IS NULL`);
+  return user?.id;
+}
+
 /** An insight's row stays without its author, as the placeholder above other people's replies. */
 async function erasePosts(transaction: Queryable, userId: string): Promise<void> {
   await withdrawInsights(transaction, sql`user_id = ${userId}`);
