@@ -1,6 +1,9 @@
-import type { ExpoConfig } from "expo/config";
+import type { ConfigContext, ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "app.asimon";
+// Both stores require a higher number for each upload.
+const BUILD_NUMBER = 1;
+const HTTPS_ORIGIN = /^https:\/\/[^/?#\s]+\/?$/;
 const PERMISSION_TEXTS = {
   en: {
     NSMicrophoneUsageDescription: "Asimon uses the microphone only while you speak an article.",
@@ -15,6 +18,15 @@ const PERMISSION_TEXTS = {
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
+// Expo sets NODE_ENV to "production" when it bundles a release. A development build takes the
+// server's address from Metro.
+const isRelease = process.env.NODE_ENV === "production";
+if ((isRelease || apiUrl) && !HTTPS_ORIGIN.test(apiUrl ?? "")) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be an https:// origin such as https://asimon.example, received ${apiUrl}`,
+  );
+}
+
 // The server that hosts the API also hosts the article links, /a/{shortCode}.
 const linkHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
 
@@ -28,14 +40,9 @@ const googlePlugins: [string, object][] = googleIosClientId
     ]
   : [];
 
-const config: ExpoConfig = {
-  name: "Asimon",
-  slug: "asimon",
-  version: "0.1.0",
-  scheme: "asimon",
+const nativeConfig: Partial<ExpoConfig> = {
   platforms: ["ios", "android"],
   orientation: "portrait",
-  userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: {
     en: { ios: { CFBundleDisplayName: "Asimon", ...PERMISSION_TEXTS.en } },
@@ -46,6 +53,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     icon: {
       light: "./assets/icon.png",
       dark: "./assets/icon-dark.png",
@@ -57,6 +65,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon-monochrome.png",
@@ -64,7 +73,11 @@ const config: ExpoConfig = {
     },
     // A backup would copy drafts and the cached journal to a third party.
     allowBackup: false,
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // Expo's template and netinfo declare these for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.ACCESS_WIFI_STATE",
+    ],
     intentFilters: linkHosts.map((host) => ({
       action: "VIEW",
       autoVerify: true,
@@ -104,4 +117,7 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** `config` is app.json, which the dev project shares. */
+export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  return { ...config, ...nativeConfig };
+}

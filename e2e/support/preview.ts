@@ -4,7 +4,7 @@ import path from "node:path";
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "../..");
 const SOURCE_DIRECTORIES = ["src", "dev", "assets"];
-const SOURCE_FILES = ["app.config.ts", "babel.config.js", "package-lock.json"];
+const SOURCE_FILES = ["app.json", "babel.config.js", "package-lock.json"];
 
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, "dev/dist");
 const INDEX_PATH = path.join(PREVIEW_DIRECTORY, "index.html");
