@@ -1,5 +1,6 @@
 import type { Schemas } from "@/api/types";
 
+import { isBlocked } from "./blocks";
 import { isFollowing } from "./follows";
 import { countInsights, findViewerInsight } from "./insights";
 import { defineFakeRoute, refuse, type FakeContext, type FakeRoute } from "./route";
@@ -7,10 +8,12 @@ import { getArticles } from "./sampleArticles";
 
 type Article = Schemas["Article"];
 
-/** Returns the articles that anyone can read, newest first. */
-export function listPublishedArticles({ state }: FakeContext): Article[] {
+/** Returns the articles that are public to the viewer, newest first. */
+export function listPublishedArticles({ state, viewer }: FakeContext): Article[] {
   return getArticles(state)
-    .filter(({ status }) => status === "published")
+    .filter(
+      ({ status, author }) => status === "published" && !isBlocked(state, viewer?.id, author.id),
+    )
     .sort((a, b) => b.publishedAt.localeCompare(a.publishedAt));
 }
 

@@ -1,5 +1,6 @@
 import type { Schemas } from "@/api/types";
 
+import { isBlocked } from "./blocks";
 import { assertDiscussionAccess, findAuthor } from "./discussionAccess";
 import { isFollowing } from "./follows";
 import { countInsights, findViewerInsight, getInsights, type FakeInsight } from "./insights";
@@ -32,7 +33,9 @@ export const discussionRoutes: FakeRoute[] = [
     const { canReply } = assertDiscussionAccess(state, viewerId, params.id);
     const cursor = query.get("cursor");
     const threads = getInsights(state)
-      .filter(({ articleId }) => articleId === params.id)
+      .filter(
+        ({ articleId, userId }) => articleId === params.id && !isBlocked(state, viewerId, userId),
+      )
       .map((insight) => toThread(state, viewerId, insight))
       .filter(({ author, replies }) => author !== null || replies.items.length > 0)
       .sort((a, b) => b.sequenceNumber - a.sequenceNumber);

@@ -1,6 +1,7 @@
 import type { Schemas } from "@/api/types";
 
 import { listPublishedArticles } from "./articles";
+import { isBlocked } from "./blocks";
 import { getCardPage, toCard } from "./feed";
 import { getFollows, isFollowing } from "./follows";
 import { defineFakeRoute, refuse, type FakeContext, type FakeRoute } from "./route";
@@ -16,6 +17,7 @@ export const profileRoutes: FakeRoute[] = [
   defineFakeRoute("get", "/users/{id}", (context) => {
     const { params, state, viewer } = context;
     const user = getUsers(state).find(({ id }) => id === params.id) ?? refuse(404, "not_found");
+    if (isBlocked(state, viewer?.id, user.id)) refuse(404, "not_found");
     return {
       ...toAuthor(user),
       bio: user.bio,

@@ -1,5 +1,6 @@
 import type { Schemas } from "@/api/types";
 
+import { isBlocked } from "./blocks";
 import { assertDiscussionAccess, findAuthor } from "./discussionAccess";
 import { findViewerInsight, getInsights, SAMPLE_INSIGHT } from "./insights";
 import { scheduleCheck } from "./postCheck";
@@ -55,6 +56,7 @@ export function getReplyPage(
   const replies = getReplies(state)
     .filter((reply) => reply.insightId === insightId && reply.sequenceNumber > cursor)
     .filter((reply) => reply.status === "posted" || reply.userId === viewerId)
+    .filter((reply) => !isBlocked(state, viewerId, reply.userId))
     .flatMap((reply) => toReply(state, reply) ?? []);
   const items = replies.slice(0, pageSize);
   const nextCursor = replies.length > pageSize ? String(items.at(-1)?.sequenceNumber) : null;

@@ -117,7 +117,7 @@ CREATE TRIGGER replies_posted BEFORE INSERT OR UPDATE OF status ON replies FOR E
   WHEN (NEW.status = 'posted') EXECUTE FUNCTION set_reply_recipient();
 
 -- Partial, so that storing a pending reply writes to neither.
-CREATE INDEX replies_posted_by_recipient ON replies (recipient_id, posted_at)
+CREATE INDEX replies_posted_by_recipient ON replies (recipient_id, posted_at, id)
   WHERE status = 'posted';
 CREATE INDEX replies_posted_by_article ON replies (article_id, posted_at) WHERE status = 'posted';
 CREATE INDEX insights_posted_by_article ON insights (article_id, posted_at) WHERE status = 'posted';

@@ -47,5 +47,5 @@ export function AppealScreen({ route: { params: target } }: ScreenProps<"Appeal"
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
+  content: { gap: spacing.xl, padding: spacing.gutter, paddingTop: spacing.sm },
 });

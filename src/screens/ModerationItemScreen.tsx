@@ -8,15 +8,18 @@ import { useModerationContextQuery } from "@/features/moderation/queries";
 import { DetailsSkeleton } from "@/features/safety/DetailsSkeleton";
 import { useTranslation } from "@/i18n";
 import type { ScreenProps } from "@/navigation/routes";
+import { createStyles, sizes } from "@/theme";
 
 export function ModerationItemScreen({ route }: ScreenProps<"ModerationItem">): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const query = useModerationContextQuery(route.params);
   const actions = query.data ? listContextActions(query.data) : [];
 
   return (
     <Screen
       header={<ScreenHeader title={t(`moderation.itemTitles.${route.params.targetType}`)} />}
+      footerStyle={styles.footer}
       footer={
         query.data &&
         actions.length > 0 && <DecisionButtons item={query.data.item} actions={actions} />
@@ -28,3 +31,7 @@ export function ModerationItemScreen({ route }: ScreenProps<"ModerationItem">): 
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  footer: { borderTopWidth: sizes.hairline, borderColor: colors.outlineVariant },
+}));

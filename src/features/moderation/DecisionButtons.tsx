@@ -22,6 +22,12 @@ export function DecisionButtons({ item, actions, compact }: DecisionButtonsProps
   const decision = useDecisionMutation();
   const { targetType, targetId, revision } = item;
 
+  function getLabel(action: DecisionAction): string {
+    // Beside a report, "Approve" would read as agreeing with the report.
+    const isDismissal = action === "approve" && item.reportCount > 0;
+    return t(isDismissal ? "moderation.dismissReports" : `moderation.actions.${action}`);
+  }
+
   function confirmUphold(): Promise<boolean> {
     return requestConfirmation({
       title: t("moderation.upholdTitle"),
@@ -47,7 +53,7 @@ export function DecisionButtons({ item, actions, compact }: DecisionButtonsProps
           key={action}
           variant={action === "approve" || action === "reverse" ? "tonal" : "dangerOutlined"}
           compact={compact}
-          label={t(`moderation.actions.${action}`)}
+          label={getLabel(action)}
           loading={decision.isPending && decision.variables.action === action}
           disabled={decision.isPending && decision.variables.action !== action}
           onPress={() => runAction(action)}

@@ -36,7 +36,7 @@ export function NotificationLayout({
       <View style={styles.text}>
         <RichText segments={message} />
         {excerpt ? (
-          <AppText color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
             {excerpt}
           </AppText>
         ) : null}
@@ -64,9 +64,9 @@ export function NotificationLayout({
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: "row", gap: spacing.md, paddingVertical: spacing.lg },
-  text: { flex: 1 },
+  text: { flex: 1, gap: spacing.xxs },
   accessory: { flexDirection: "row", paddingTop: spacing.sm },
-  time: { paddingTop: spacing.xs },
+  time: { paddingTop: spacing.xxs },
   dotColumn: { width: DOT_SIZE, paddingTop: spacing.sm },
   dot: { height: DOT_SIZE, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useErrorMessage } from "@/api";
 import { AppButton, AppText, AppTextInput } from "@/components/primitives";
 import { OfflineBanner, ScreenHeader, ScrollScreen, useSnackbar } from "@/components/shared";
 import { TEXT_LIMITS } from "@/constants";
 import { useTranslation } from "@/i18n";
+import { spacing } from "@/theme";
 import { isLengthValid } from "@/utils/text";
 
 import { useAppealMutation, type Removal } from "./removals";
@@ -37,6 +39,7 @@ export function AppealForm({ target, removal }: AppealFormProps): ReactElement {
   return (
     <ScrollScreen
       header={<ScreenHeader />}
+      contentContainerStyle={styles.content}
       footer={
         <AppButton
           label={t("safety.appeal.send")}
@@ -48,19 +51,26 @@ export function AppealForm({ target, removal }: AppealFormProps): ReactElement {
     >
       <OfflineBanner />
       <RemovalSummary targetType={target.targetType} removal={removal} />
-      <AppTextInput
-        label={t("safety.appeal.label")}
-        placeholder={t("safety.appeal.placeholder")}
-        value={text}
-        onChangeText={setText}
-        limits={TEXT_LIMITS.appeal}
-        format="paragraphs"
-        multiline
-        minLines={3}
-      />
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {t("safety.appeal.hint")}
-      </AppText>
+      <View style={styles.field}>
+        <AppTextInput
+          label={t("safety.appeal.label")}
+          placeholder={t("safety.appeal.placeholder")}
+          value={text}
+          onChangeText={setText}
+          limits={TEXT_LIMITS.appeal}
+          format="paragraphs"
+          multiline
+          minLines={3}
+        />
+        <AppText variant="secondary" color="onSurfaceVariant">
+          {t("safety.appeal.hint")}
+        </AppText>
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  field: { gap: spacing.sm },
+});

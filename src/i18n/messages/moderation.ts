@@ -43,6 +43,7 @@ export const moderation = defineMessages({
     },
     fullArticle: "The full article",
     review: "Read and decide",
+    dismissReports: "No violation",
     openHint: "Opens the article, the reports and the author's history",
     actions: { approve: "Approve", remove: "Remove…", reverse: "Restore", uphold: "Keep removed" },
     results: {
@@ -87,7 +88,7 @@ export const moderation = defineMessages({
       other: "{{rule}} · {{count}} דיווחים",
     },
     reportCount: { one: "דיווח אחד", two: "שני דיווחים", other: "{{count}} דיווחים" },
-    under: "בתגובה ל״{{text}}״",
+    under: "בתגובה לתובנה ״{{text}}״",
     on: "על ״{{title}}״",
     matched: "הבדיקה זיהתה את ״{{text}}״",
     snapshot: "הנוסח בזמן הדיווח: ״{{text}}״",
@@ -108,6 +109,7 @@ export const moderation = defineMessages({
     },
     fullArticle: "המאמר המלא",
     review: "קריאה והחלטה",
+    dismissReports: "אין הפרה",
     openHint: "פתיחת המאמר, הדיווחים וההחלטות הקודמות",
     actions: { approve: "אישור", remove: "הסרה…", reverse: "החזרה", uphold: "דחיית הערעור" },
     results: {

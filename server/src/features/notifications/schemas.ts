@@ -40,7 +40,6 @@ const notificationSchema = z
     baseSchema.extend({
       kind: z.literal("discussion"),
       articleId: idSchema,
-      writerId: idSchema,
       topicId: topicIdSchema,
       title: z.string(),
       postCount: countSchema

@@ -10,6 +10,7 @@ import {
 } from "../../database/visibility.ts";
 import type { Viewer } from "../../http/authentication.ts";
 import { PAGE_SIZE, type TimePosition } from "../../http/pagination.ts";
+import { isInReaderLanguage, joinTranslation } from "../feed/cards.ts";
 import { selectAuthor } from "../me/queries.ts";
 import { targetAppeal } from "../moderation/queries.ts";
 import { joinTargetOf } from "../moderation/targets.ts";
@@ -27,12 +28,6 @@ function isInRange(time: Sql, id: Sql, { after, before }: NotificationRange): Sq
   return sql`${time} > ${after} AND (${time}, ${id}) < (${before[0]}, ${before[1]})`;
 }
 
-/** Yields the title of the translation of article `a` that the viewer reads, or NULL. */
-function selectTranslatedTitle({ uiLanguage, translationsOn }: Viewer): Sql {
-  return sql`(SELECT title FROM translations
-    WHERE ${translationsOn} AND article_id = a.id AND language = ${uiLanguage})`;
-}
-
 function selectReplies(viewer: Viewer, range: NotificationRange): Sql {
   return sql`
     SELECT r.id, r.posted_at AS occurred_at, json_build_object('kind', 'reply',
@@ -47,17 +42,16 @@ function selectReplies(viewer: Viewer, range: NotificationRange): Sql {
 
 /** Articles published since the follow began, in the languages of the viewer's feeds. */
 function selectArticles(viewer: Viewer, range: NotificationRange): Sql {
-  const translatedTitle = selectTranslatedTitle(viewer);
   return sql`
     SELECT a.id, a.published_at, json_build_object('kind', 'article', 'articleId', a.id,
-      'author', ${selectAuthor(sql`a.author_id`)}, 'title', coalesce(${translatedTitle}, a.title))
+      'author', ${selectAuthor(sql`a.author_id`)}, 'title', coalesce(t.title, a.title))
     FROM writer_follows f, LATERAL (
       SELECT a.id, a.author_id, a.title, a.published_at FROM articles a
       WHERE a.author_id = f.writer_id AND a.published_at >= f.created_at
         AND ${isInRange(sql`a.published_at`, sql`a.id`, range)} AND ${isArticlePublic(viewer.id, "a")}
-        AND (a.language = ${viewer.uiLanguage} OR ${translatedTitle} IS NOT NULL)
+        AND ${isInReaderLanguage(viewer, sql`a.id`, sql`a.language`)}
       ORDER BY a.published_at DESC, a.id DESC LIMIT ${rowLimit}
-    ) a
+    ) a ${joinTranslation(viewer)}
     WHERE f.follower_id = ${viewer.id}
     ORDER BY a.published_at DESC, a.id DESC LIMIT ${rowLimit}`;
 }
@@ -85,8 +79,7 @@ function selectNewPostTimes(viewerId: string, after: Sql, limit: number): Sql {
 function selectDiscussions(viewer: Viewer, range: NotificationRange): Sql {
   return sql`
     SELECT f.article_id, f.posted_at, json_build_object('kind', 'discussion', 'articleId', a.id,
-      'writerId', a.author_id, 'topicId', a.topic_id,
-      'title', coalesce(${selectTranslatedTitle(viewer)}, a.title),
+      'topicId', a.topic_id, 'title', coalesce(t.title, a.title),
       'postCount', (SELECT count(*)
         FROM (${selectNewPostTimes(viewer.id, range.after, MAX_POST_COUNT)}) counted))
     FROM (
@@ -96,9 +89,9 @@ function selectDiscussions(viewer: Viewer, range: NotificationRange): Sql {
         AND ${isInRange(sql`latest.posted_at`, sql`f.article_id`, range)}
       ORDER BY latest.posted_at DESC, f.article_id DESC OFFSET 0
     ) f, LATERAL (
-      SELECT a.id, a.author_id, a.topic_id, a.title FROM articles a
+      SELECT a.id, a.topic_id, a.title FROM articles a
       WHERE a.id = f.article_id AND ${hasDiscussionAccess(viewer.id, "a")} OFFSET 0
-    ) a
+    ) a ${joinTranslation(viewer)}
     ORDER BY f.posted_at DESC, f.article_id DESC LIMIT ${rowLimit}`;
 }
 
