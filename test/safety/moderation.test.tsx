@@ -1,15 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createFakeBackend, renderScreen, SAMPLE_USERS } from "@test/support";
+import { createFakeBackend, pressButton, renderScreen, SAMPLE_USERS } from "@test/support";
 
 import { createInsight, getInsights } from "../../dev/fake/insights";
 import { getAppeals } from "../../dev/fake/targets";
 
 const { member, moderator } = SAMPLE_USERS;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 function createBackendWithInsight(fields) {
   const backend = createFakeBackend();

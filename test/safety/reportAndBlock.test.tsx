@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   createFakeBackend,
   getCurrentRouteName,
+  pressButton,
   renderScreen,
   SAMPLE_ARTICLES,
   SAMPLE_USERS,
@@ -15,10 +16,6 @@ import { getReports } from "../../dev/fake/targets";
 
 const { member: user, writer, otherMember } = SAMPLE_USERS;
 const article = SAMPLE_ARTICLES.health;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function selectMenuItem(title, menuLabel = "More options") {
   await pressButton(menuLabel);

@@ -35,3 +35,4 @@ export { TopicChip } from "./TopicChip";
 export { TopicDot } from "./TopicDot";
 export { TopicGrid } from "./TopicGrid";
 export { TopicTile } from "./TopicTile";
+export { useDiscardConfirmation } from "./useDiscardConfirmation";

@@ -3,7 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { useErrorMessage } from "@/api";
 import { AppButton, AppText, AppTextInput } from "@/components/primitives";
-import { OfflineBanner, ScreenHeader, ScrollScreen, useSnackbar } from "@/components/shared";
+import {
+  OfflineBanner,
+  ScreenHeader,
+  ScrollScreen,
+  useSnackbar,
+  useDiscardConfirmation,
+} from "@/components/shared";
 import { TEXT_LIMITS } from "@/constants";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
@@ -12,7 +18,6 @@ import { isLengthValid } from "@/utils/text";
 import { useAppealMutation, type Removal } from "./removals";
 import { RemovalSummary } from "./RemovalSummary";
 import type { Target } from "./target";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 interface AppealFormProps {
   target: Target;
@@ -25,7 +30,7 @@ export function AppealForm({ target, removal }: AppealFormProps): ReactElement {
   const showSnackbar = useSnackbar();
   const [text, setText] = useState("");
   const appeal = useAppealMutation(target);
-  useDiscardConfirmation(text);
+  useDiscardConfirmation(text.trim() !== "");
 
   async function sendAppeal(): Promise<void> {
     try {

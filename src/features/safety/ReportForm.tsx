@@ -3,14 +3,13 @@ import { useState, type ReactElement } from "react";
 
 import { callApi, useErrorMessage, type Schemas } from "@/api";
 import { AppButton, AppTextInput } from "@/components/primitives";
-import { Notice, Sheet } from "@/components/shared";
+import { Notice, Sheet, useDiscardConfirmation } from "@/components/shared";
 import { TEXT_LIMITS, type RuleId } from "@/constants";
 import { useTranslation } from "@/i18n";
 import { isLengthValid } from "@/utils/text";
 
 import { RulePicker } from "./RulePicker";
 import type { Target } from "./target";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 interface ReportFormProps {
   target: Target;
@@ -27,7 +26,7 @@ export function ReportForm({ target, onSent, onClose }: ReportFormProps): ReactE
     mutationFn: (body: Schemas["NewReport"]) => callApi((api) => api.POST("/reports", { body })),
     onSuccess: onSent,
   });
-  useDiscardConfirmation(note);
+  useDiscardConfirmation(note.trim() !== "");
 
   return (
     <Sheet

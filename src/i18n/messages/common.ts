@@ -16,6 +16,11 @@ export const common = defineMessages({
     edit: "Edit",
     delete: "Delete",
     discard: "Discard",
+    unsavedText: {
+      title: "Discard what you wrote?",
+      message: "It hasn't been saved.",
+      keep: "Keep writing",
+    },
     copy: "Copy",
     copied: "Copied",
     retry: "Retry",
@@ -47,6 +52,11 @@ export const common = defineMessages({
     edit: "עריכה",
     delete: "מחיקה",
     discard: "מחיקה",
+    unsavedText: {
+      title: "לוותר על מה שכתבת?",
+      message: "הטקסט עוד לא נשמר.",
+      keep: "להמשיך לכתוב",
+    },
     copy: "העתקה",
     copied: "הועתק",
     retry: "ניסיון נוסף",

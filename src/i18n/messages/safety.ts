@@ -32,11 +32,6 @@ export const safety = defineMessages({
       emptyTitle: "You haven't blocked anyone",
       emptyMessage: "You can block someone from the menu of their article, post or profile.",
     },
-    discard: {
-      title: "Discard what you wrote?",
-      message: "It hasn't been sent.",
-      keep: "Keep writing",
-    },
     notice: {
       removed: "Removed under the rule **{{rule}}**",
       suspended: "Your writing is suspended under the rule **{{rule}}**",
@@ -142,7 +137,6 @@ export const safety = defineMessages({
       emptyTitle: "אין אנשים חסומים",
       emptyMessage: "אפשר לחסום דרך התפריט של מאמר, של הודעה בדיון או של פרופיל.",
     },
-    discard: { title: "לוותר על מה שכתבת?", message: "הטקסט עוד לא נשלח.", keep: "להמשיך לכתוב" },
     notice: {
       removed: "התוכן הוסר לפי הכלל **{{rule}}**",
       suspended: "הכתיבה שלך הושעתה לפי הכלל **{{rule}}**",
