@@ -4,6 +4,7 @@ import { CHROMIUM_ARGUMENTS, findChromium, PHONE_VIEWPORT } from "./support/brow
 
 export default defineConfig({
   testMatch: "*.test.ts",
+  tsconfig: "./tsconfig.json",
   globalSetup: "./support/globalSetup.ts",
   outputDir: "../test-results",
   fullyParallel: true,

@@ -6,12 +6,7 @@ import { PagingFooter } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
-import {
-  COUNT_ROW_KEY,
-  getThreadEndKey,
-  listDiscussionRows,
-  type DiscussionRow,
-} from "./discussionRows";
+import { findThreadEndIndex, listDiscussionRows, type DiscussionRow } from "./discussionRows";
 import { DiscussionRowView } from "./DiscussionRowView";
 import { DiscussionStateView } from "./DiscussionStateView";
 import { UnsendableDraftCard } from "./UnsendableDraftCard";
@@ -41,19 +36,19 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
   const { threads, newThreadCount, showNewThreads } = useOtherThreads(data, insight?.id);
   const rows = listDiscussionRows(discussion, threads);
 
-  function scrollToRow(key: string, animated: boolean): void {
-    const index = rows.findIndex((row) => row.key === key);
+  function scrollToRow(index: number, animated: boolean): void {
     if (index < 0) return;
     listRef.current?.scrollToIndex({ index, animated, viewPosition: TARGET_VIEW_POSITION });
   }
 
   useImperativeHandle(ref, () => ({
-    scrollToThreadEnd: (insightId) => scrollToRow(getThreadEndKey(insightId), true),
+    scrollToThreadEnd: (insightId) => scrollToRow(findThreadEndIndex(rows, insightId), true),
   }));
 
   function revealNewThreads(): void {
     // Not animated: the anchor must be above the new rows before they are inserted.
-    scrollToRow(COUNT_ROW_KEY, false);
+    const countIndex = rows.findIndex(({ type }) => type === "count");
+    scrollToRow(countIndex, false);
     showNewThreads();
   }
 

@@ -36,9 +36,11 @@ export function DiscussionRowView({
       return article && <ArticleLink article={article} />;
     case "ownInsight":
       return (
-        <CardSegment position="top" isOwn>
-          <OwnInsight insight={row.insight} />
-        </CardSegment>
+        <View style={!row.hasReplies && styles.card}>
+          <CardSegment position={row.hasReplies ? "top" : "whole"} isOwn>
+            <OwnInsight insight={row.insight} />
+          </CardSegment>
+        </View>
       );
     case "insight":
       return <InsightRow thread={row.thread} writerId={writerId} />;
@@ -64,7 +66,7 @@ export function DiscussionRowView({
       );
     case "detachedWrite":
       return (
-        <View style={styles.detachedWrite}>
+        <View style={styles.card}>
           <QueuedWriteCard write={row.write} canRetry={row.write.type === "reply" || !insight} />
         </View>
       );
@@ -78,6 +80,6 @@ export function DiscussionRowView({
 }
 
 const styles = StyleSheet.create({
-  detachedWrite: { paddingBottom: spacing.md },
+  card: { paddingBottom: spacing.md },
   count: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.sm,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   placeholderText: { flex: 1 },
 });

@@ -37,29 +37,28 @@ export function PostHeader({
   const viewerName = useCurrentUser()?.displayName ?? t("common.you");
   const isViewer = author === "viewer";
 
-  const identity = (
-    <>
-      <Avatar name={isViewer ? viewerName : author.displayName} size={avatarSize} />
-      <AppText variant="secondaryStrong" numberOfLines={1} style={styles.name}>
-        {isViewer ? t("common.you") : author.displayName}
-      </AppText>
-    </>
+  const name = (
+    <AppText variant="secondaryStrong" numberOfLines={1}>
+      {isViewer ? t("common.you") : author.displayName}
+    </AppText>
   );
 
   return (
     <View style={styles.header}>
+      <View style={styles.avatar}>
+        <Avatar name={isViewer ? viewerName : author.displayName} size={avatarSize} />
+      </View>
       <View style={styles.labels}>
         {isViewer ? (
-          <View style={styles.identity}>{identity}</View>
+          <View style={styles.name}>{name}</View>
         ) : (
           <AppPressable
             role="link"
             feedback="fade"
-            aria-label={author.displayName}
             onPress={() => navigation.navigate("Profile", { userId: author.id })}
-            style={styles.identity}
+            style={styles.name}
           >
-            {identity}
+            {name}
           </AppPressable>
         )}
         <AppText variant="secondary" color="onSurfaceVariant">
@@ -81,28 +80,25 @@ export function PostHeader({
   );
 }
 
-// Touch targets overflow their line by this much, so that wrapped labels stay close together.
-const TARGET_OVERFLOW = spacing.sm;
+// The name's touch target overflows its line by this much, so that wrapped labels stay close.
+const TARGET_OVERFLOW = 10;
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "flex-start" },
+  avatar: { height: sizes.touchTarget, justifyContent: "center", marginEnd: spacing.sm },
   labels: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.sm,
-    rowGap: spacing.xxs,
     paddingVertical: TARGET_OVERFLOW,
   },
-  identity: {
+  name: {
     minHeight: sizes.touchTarget,
     maxWidth: "100%",
     marginVertical: -TARGET_OVERFLOW,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
+    justifyContent: "center",
   },
-  name: { flexShrink: 1 },
   menu: { marginEnd: -spacing.md },
 });

@@ -6,7 +6,7 @@ import type { Discussion } from "./useDiscussion";
 
 export type DiscussionRow = { key: string } & (
   | { type: "article" }
-  | { type: "ownInsight"; insight: ViewerInsight }
+  | { type: "ownInsight"; insight: ViewerInsight; hasReplies: boolean }
   | { type: "insight"; thread: Thread }
   | { type: "reply"; reply: Reply; isOwnThread: boolean }
   | { type: "queuedReply"; write: QueuedReply; isOwnThread: boolean }
@@ -16,10 +16,13 @@ export type DiscussionRow = { key: string } & (
   | { type: "count"; insightCount: number }
 );
 
-export const COUNT_ROW_KEY = "count";
-
-export function getThreadEndKey(insightId: string): string {
+function getThreadEndKey(insightId: string): string {
   return `${insightId}-end`;
+}
+
+/** The viewer's thread has no end row until it has replies. Returns -1 for a thread not listed. */
+export function findThreadEndIndex(rows: DiscussionRow[], insightId: string): number {
+  return rows.findLastIndex(({ key }) => key === insightId || key === getThreadEndKey(insightId));
 }
 
 /** Lists the rows that follow an insight: its replies, the queued ones, and the card's end. */
@@ -56,8 +59,10 @@ export function listDiscussionRows(
     rows.push({ type: "article", key: "article" });
   }
   if (insight) {
-    rows.push({ type: "ownInsight", key: insight.id, insight });
-    rows.push(...listThreadRows(insight.id, findThread(data, insight.id), writes, true));
+    const threadRows = listThreadRows(insight.id, findThread(data, insight.id), writes, true);
+    const hasReplies = threadRows.length > 1;
+    rows.push({ type: "ownInsight", key: insight.id, insight, hasReplies });
+    if (hasReplies) rows.push(...threadRows);
   }
 
   const threadIds = new Set([insight?.id, ...otherThreads.map(({ id }) => id)]);
@@ -68,7 +73,7 @@ export function listDiscussionRows(
   }
 
   const insightCount = data?.pages[0]?.insightCount ?? 0;
-  if (otherThreads.length > 0) rows.push({ type: "count", key: COUNT_ROW_KEY, insightCount });
+  if (otherThreads.length > 0) rows.push({ type: "count", key: "count", insightCount });
   for (const thread of otherThreads) {
     rows.push({ type: "insight", key: thread.id, thread });
     rows.push(...listThreadRows(thread.id, thread, writes, false));

@@ -23,20 +23,14 @@ export function useOtherThreads(
   );
   const newestSequenceNumber = allThreads[0]?.sequenceNumber ?? 0;
   const [maxSequenceNumber, setMaxSequenceNumber] = useState(newestSequenceNumber);
-  const threads = useMemo(
-    () =>
-      allThreads.filter(
-        ({ sequenceNumber, status }) => sequenceNumber <= maxSequenceNumber || status !== "posted",
-      ),
-    [allThreads, maxSequenceNumber],
-  );
+  const threads = allThreads.filter(({ sequenceNumber }) => sequenceNumber <= maxSequenceNumber);
+  const newThreadCount = allThreads.filter(
+    ({ sequenceNumber, status }) => sequenceNumber > maxSequenceNumber && status === "posted",
+  ).length;
   const showNewThreads = (): void => setMaxSequenceNumber(newestSequenceNumber);
 
   // With no thread on screen there is nothing to move.
-  const isAnyThreadShown = allThreads.some(
-    ({ sequenceNumber }) => sequenceNumber <= maxSequenceNumber,
-  );
-  if (!isAnyThreadShown && allThreads.length > 0) showNewThreads();
+  if (threads.length === 0 && allThreads.length > 0) showNewThreads();
 
-  return { threads, newThreadCount: allThreads.length - threads.length, showNewThreads };
+  return { threads, newThreadCount, showNewThreads };
 }

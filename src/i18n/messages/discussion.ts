@@ -18,7 +18,7 @@ export const discussion = defineMessages({
       removed: "This insight was removed.",
       hidden: "This insight isn't available right now.",
     },
-    offline: "Offline. What you write is sent when you're back.",
+    offline: "Offline. We'll send what you write later.",
     reconnecting: "Offline. Reconnecting…",
     locked: {
       title: "Write your insight to join.",
@@ -45,7 +45,7 @@ export const discussion = defineMessages({
       },
       flagged: { title: "The discussion opens after review" },
       removed: {
-        title: "This discussion is closed to you",
+        title: "The discussion is closed for now",
         message:
           "It opens again if the removal is reversed, or a new insight of yours is approved.",
       },
@@ -92,7 +92,7 @@ export const discussion = defineMessages({
       two: "שתי תובנות חדשות",
       other: "{{count}} תובנות חדשות",
     },
-    writer: "כתיבת המאמר",
+    writer: "מחבר/ת",
     insightMenu: "אפשרויות לתובנה של {{name}}",
     authorWithdrew: "התובנה נמחקה",
     placeholders: {
@@ -100,7 +100,7 @@ export const discussion = defineMessages({
       removed: "התובנה הזו הוסרה.",
       hidden: "התובנה הזו לא זמינה כרגע.",
     },
-    offline: "אין חיבור. מה שנכתב יישלח כשהחיבור יחזור.",
+    offline: "אין חיבור. מה שכותבים עכשיו יישלח בהמשך.",
     reconnecting: "אין חיבור. מנסים להתחבר מחדש…",
     locked: {
       title: "כדי להצטרף צריך לכתוב תובנה.",
@@ -128,7 +128,7 @@ export const discussion = defineMessages({
       },
       flagged: { title: "הדיון ייפתח אחרי הבקרה" },
       removed: {
-        title: "הדיון הזה סגור בפניך",
+        title: "הדיון סגור בינתיים",
         message: "הוא ייפתח שוב אם ההסרה תבוטל, או אם תובנה חדשה שלך תאושר.",
       },
       unavailable: {
