@@ -34,7 +34,8 @@ export function openDiscussion(
 
 export async function pressButton(name: string) {
   const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, since it can wait for a dialog.
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function selectMenuItem(menuLabel: string, title: string) {

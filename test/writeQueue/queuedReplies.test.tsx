@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { signOut } from "@/api";
-import { enqueueWrite, useWriteQueueStore } from "@/features/writeQueue/writeQueueStore";
+import { enqueueWrite } from "@/features/writeQueue/writeQueueStore";
+import { navigationRef } from "@/navigation/navigationRef";
 import { hasUnsentWriting } from "@/stores/accountStore";
 import { renderApp, SAMPLE_ARTICLES, SAMPLE_USERS, signInAs } from "@test/support";
 
@@ -124,15 +125,23 @@ it("sends a queued reply when its account signs in again", async () => {
   await waitFor(() => expect(listReplyTexts(backend)).toEqual(["Agreed."]));
 });
 
-it("neither shows nor sends the previous account's queued reply", async () => {
-  const { backend } = await queueReplyOffline("Agreed.");
+it("neither shows nor sends anything of the previous account", async () => {
+  const { backend } = await openDiscussion();
+  backend.api.setFault(REPLY_ROUTE, { type: "fail" });
+  await sendReply("Agreed.");
+  let releaseJournal;
+  const until = new Promise((resolve) => (releaseJournal = resolve));
+  backend.api.setFault("GET /journal", { type: "delay", until });
+  await act(async () => navigationRef.navigate("Tabs", { screen: "Journal" }));
+  await waitFor(() => expect(backend.api.getRequests("GET /journal")).toHaveLength(1));
 
   await act(signOut);
-  await act(async () => backend.setOnline(true));
+  backend.api.clearFault(REPLY_ROUTE);
   await act(() => signInAs(backend, otherMember));
+  releaseJournal();
 
-  await waitForDiscussion();
-  expect(screen.queryByText("Agreed.")).toBeNull();
-  expect(useWriteQueueStore.getState().writes).toEqual([]);
+  expect(await screen.findByText(SAMPLE_INSIGHT.text)).toBeOnTheScreen();
+  expect(screen.queryByText(createOwnInsight().text)).toBeNull();
+  expect(hasUnsentWriting()).toBe(false);
   expect(backend.api.getRequests(REPLY_ROUTE)).toEqual([]);
 });

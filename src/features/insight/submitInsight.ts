@@ -1,9 +1,9 @@
-import { format } from "date-fns/format";
 import { randomUUID } from "expo-crypto";
 
 import type { Schemas } from "@/api";
 import { TEXT_LIMITS } from "@/constants";
 import { enqueueWrite } from "@/features/writeQueue/writeQueueStore";
+import { getLocalDate } from "@/utils/localDate";
 import { isLengthValid, normalizeLine } from "@/utils/text";
 
 import { deleteInsightDraft, getInsightDraft } from "./insightDraftStore";
@@ -23,7 +23,7 @@ export function submitInsightDraft(article: Schemas["Article"]): boolean {
     articleTitle: (article.translation ?? article).title,
     topicId: article.topicId,
     text: normalizeLine(text),
-    localDate: format(new Date(), "yyyy-MM-dd"),
+    localDate: getLocalDate(),
   });
   deleteInsightDraft(article.id);
   return true;

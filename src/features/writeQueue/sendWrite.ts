@@ -1,6 +1,7 @@
 import { callApi, hasErrorCode } from "@/api";
 import { storeOwnReply } from "@/features/discussion/discussionCache";
 import { refreshViewerInsight, storeViewerInsight } from "@/features/insight/insightCache";
+import { storeJournalEntry } from "@/features/journal/queries";
 
 import { holdCheckingStatus } from "./postStatus";
 import type { QueuedInsight, QueuedReply, QueuedWrite } from "./writeQueueStore";
@@ -13,6 +14,7 @@ async function sendInsight(write: QueuedInsight, signal: AbortSignal): Promise<v
       signal,
     });
     holdCheckingStatus(insight);
+    storeJournalEntry(insight, write.articleTitle);
     storeViewerInsight(insight);
   } catch (error) {
     // The existing insight, written on another device, is shown beside the refused text.
