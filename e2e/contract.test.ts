@@ -46,6 +46,7 @@ function getRefusal({ response, error }) {
 
 const BACKEND_FIXTURES = {
   server: async ({ server }, provide) => provide(await createServerBackend(server)),
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   fake: async ({}, provide) => provide(createFakeBackend()),
 };
 

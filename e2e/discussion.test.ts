@@ -68,13 +68,15 @@ test("offers a live insight without moving the list", async ({ server, openApp }
   const { app } = await joinDiscussion({ server, openApp }, article);
   const boxBefore = await getVisibleText(app, text).boundingBox();
 
-  await createTestInsight(server, { article, text: "The evening stroll was medicine." });
+  const newText = "The evening stroll was medicine.";
+  await createTestInsight(server, { article, text: newText, status: "pending" });
+  await server.runJobs();
 
   const newInsightsButton = app.page.getByRole("button", { name: "1 new insight" });
   await expect(newInsightsButton).toBeVisible();
   expect(await getVisibleText(app, text).boundingBox()).toEqual(boxBefore);
   await newInsightsButton.tap();
-  await expect(getVisibleText(app, "The evening stroll was medicine.")).toBeInViewport();
+  await expect(getVisibleText(app, newText)).toBeInViewport();
 });
 
 test("queues a reply offline and sends it on reconnect", async ({ server, openApp }) => {

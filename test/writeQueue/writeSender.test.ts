@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { ApiError, NetworkError, RequestCancelledError } from "@/api";
 import { enqueueWrite, useWriteQueueStore } from "@/features/writeQueue/writeQueueStore";
