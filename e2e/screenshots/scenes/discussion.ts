@@ -107,6 +107,8 @@ export const scenes: Scenes = {
     app.failRoute("POST /articles/*/insights");
     await app.goOnline();
     await getVisibleText(app, t("writeQueue.backingOff")).waitFor();
+    await capture("discussion-retrying");
+
     await app.goOffline();
     await createTestInsight(server, { article, user, text: texts.otherInsight });
     app.releaseRoutes();

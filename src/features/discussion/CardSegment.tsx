@@ -30,8 +30,8 @@ export function CardSegment({ position, isOwn = false, children }: CardSegmentPr
 const useStyles = createStyles(({ colors }) => ({
   segment: {
     paddingHorizontal: spacing.lg,
-    borderLeftWidth: sizes.hairline,
-    borderRightWidth: sizes.hairline,
+    borderStartWidth: sizes.hairline,
+    borderEndWidth: sizes.hairline,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
@@ -39,14 +39,14 @@ const useStyles = createStyles(({ colors }) => ({
   top: {
     paddingTop: spacing.sm,
     borderTopWidth: sizes.hairline,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
+    borderTopStartRadius: radii.card,
+    borderTopEndRadius: radii.card,
   },
   bottom: {
     minHeight: radii.card,
     paddingBottom: spacing.xs,
     borderBottomWidth: sizes.hairline,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
+    borderBottomStartRadius: radii.card,
+    borderBottomEndRadius: radii.card,
   },
 }));

@@ -24,8 +24,9 @@ interface DiscussionListProps {
   onReply: (insightId: string) => void;
 }
 
-// The scroll offset follows the first visible row when live posts change the rows above it.
-const SCROLL_ANCHOR = { minIndexForVisible: 0 };
+// The scroll offset follows the first visible row when live posts change the rows above it,
+// except at the very top, where the title and the viewer's insight can load late.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 1 };
 // A fraction of the list's height that stays above the keyboard.
 const TARGET_VIEW_POSITION = 0.4;
 
@@ -89,7 +90,7 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
         // Android would blur the insight editor when its row is clipped.
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode="interactive"
         contentContainerStyle={[styles.grow, styles.content]}
       />
       {newThreadCount > 0 && (

@@ -22,6 +22,9 @@ interface PostHeaderProps {
   children?: ReactNode;
 }
 
+// Widens the touch target of a short name.
+const NAME_HIT_SLOP = { left: spacing.lg, right: spacing.lg };
+
 export function PostHeader({
   author,
   createdAt,
@@ -55,6 +58,7 @@ export function PostHeader({
           <AppPressable
             role="link"
             feedback="fade"
+            hitSlop={NAME_HIT_SLOP}
             onPress={() => navigation.navigate("Profile", { userId: author.id })}
             style={styles.name}
           >
