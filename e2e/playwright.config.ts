@@ -1,10 +1,12 @@
+import path from "node:path";
+
 import { defineConfig } from "@playwright/test";
 
 import { CHROMIUM_ARGUMENTS, findChromium, PHONE_VIEWPORT } from "./support/browser.ts";
 
 export default defineConfig({
   testMatch: "*.test.ts",
-  tsconfig: "./tsconfig.json",
+  tsconfig: path.join(import.meta.dirname, "tsconfig.json"),
   globalSetup: "./support/globalSetup.ts",
   outputDir: "../test-results",
   fullyParallel: true,
