@@ -25,6 +25,8 @@ CREATE INDEX article_reach_by_language ON article_reach (topic_id, language, pub
   WHERE has_capacity;
 CREATE INDEX article_reach_by_topic ON article_reach (topic_id, published_at, article_id)
   WHERE has_capacity;
+CREATE INDEX article_reach_unlimited ON article_reach (topic_id, published_at, article_id)
+  WHERE audience_limit IS NULL;
 
 CREATE FUNCTION sync_article_reach() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -19,10 +19,13 @@ export type TimePosition = z.infer<typeof timeAndIdPositionSchema>;
 
 /** Where the first page of an ascending list starts, and of a descending one. */
 export const EARLIEST_POSITION: TimePosition = [
-  "-infinity",
+  "1970-01-01T00:00:00Z",
   "00000000-0000-0000-0000-000000000000",
 ];
-export const LATEST_POSITION: TimePosition = ["infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
+export const LATEST_POSITION: TimePosition = [
+  "9999-01-01T00:00:00Z",
+  "ffffffff-ffff-ffff-ffff-ffffffffffff",
+];
 
 export interface Page<Item> {
   items: Item[];

@@ -21,8 +21,8 @@ const REPLY_PREVIEW_SIZE = 3;
 export type ThreadRow = Omit<Thread, "replies"> & { replies?: Reply[] | null };
 
 interface DiscussionRow extends Omit<Discussion, "items" | "nextCursor"> {
-  viewerThreads: ThreadRow[] | null;
-  otherThreads: ThreadRow[] | null;
+  accessInsightId: string | null;
+  threads: ThreadRow[] | null;
 }
 
 /** The columns of a `Thread` without its replies, from the insights row `i`. */
@@ -35,14 +35,19 @@ export function listThreadColumns(viewerId: ViewerId): Sql {
     CASE WHEN ${isShown} THEN ${selectAuthor(sql`i.user_id`)} END AS author`;
 }
 
-/** Yields a JSON array of the threads that match `condition`, newest first, or NULL for none. */
-function selectThreads(viewerId: string, condition: Sql): Sql {
-  const replies = selectReplies(viewerId, sql`i.id`, 0, REPLY_PREVIEW_SIZE + 1);
-  return sql`(SELECT json_agg(thread) FROM (
-    SELECT ${listThreadColumns(viewerId)}, (SELECT json_agg(reply) FROM (${replies}) reply) AS replies
-    FROM insights i WHERE ${condition}
-    ORDER BY i.sequence_number DESC LIMIT ${raw(String(PAGE_SIZE + 1))}
-  ) thread)`;
+/** Selects the viewer's insight `access` on the first page, and a page of the others' on `a`. */
+function selectPageInsights(viewerId: string, position: number | null): Sql {
+  // A placeholder is listed only for the sake of the replies under it.
+  const hasVisibleReply = sql`EXISTS (
+    SELECT FROM replies r WHERE r.insight_id = i.id AND ${isReplyVisible(viewerId, "r")} OFFSET 0)`;
+  return sql`
+    SELECT * FROM insights WHERE id = access.id AND ${position === null}
+    UNION ALL
+    (SELECT * FROM insights i
+      WHERE i.article_id = a.id AND i.id IS DISTINCT FROM access.id
+        AND i.sequence_number < ${position ?? Number.MAX_SAFE_INTEGER}
+        AND ${isThreadVisible(viewerId, "i")} AND (i.status = 'posted' OR ${hasVisibleReply})
+      ORDER BY i.sequence_number DESC LIMIT ${raw(String(PAGE_SIZE + 1))})`;
 }
 
 export function createThread({ replies, ...insight }: ThreadRow): Thread {
@@ -57,27 +62,26 @@ export async function findDiscussion(
   articleId: string,
   position: number | null,
 ): Promise<Discussion | undefined> {
-  const isViewerThread = sql`i.id = access.id AND ${position === null}`;
-  // A placeholder is listed only for the sake of the replies under it.
-  const isOtherThread = sql`i.article_id = a.id AND i.id IS DISTINCT FROM access.id
-    AND i.sequence_number < ${position ?? Number.MAX_SAFE_INTEGER}
-    AND ${isThreadVisible(viewerId, "i")}
-    AND (i.status = 'posted' OR EXISTS (
-      SELECT FROM replies r WHERE r.insight_id = i.id AND ${isReplyVisible(viewerId, "r")} OFFSET 0))`;
-
+  const replies = selectReplies(viewerId, sql`i.id`, 0, REPLY_PREVIEW_SIZE + 1);
   const row = await database.queryRow<DiscussionRow>(sql`
     SELECT ${selectViewerInsight(viewerId, sql`a.id`)} AS "viewerInsight",
       ${selectInsightCount(viewerId, sql`a.id`)} AS "insightCount",
       EXISTS (SELECT FROM discussion_follows WHERE follower_id = ${viewerId} AND article_id = a.id)
         AS "isFollowing",
       access.id IS NOT NULL AND ${isArticlePublic(viewerId, "a")} AS "canReply",
-      ${selectThreads(viewerId, isViewerThread)} AS "viewerThreads",
-      ${selectThreads(viewerId, isOtherThread)} AS "otherThreads"
+      access.id AS "accessInsightId",
+      (SELECT json_agg(thread) FROM (
+        SELECT ${listThreadColumns(viewerId)},
+          (SELECT json_agg(reply) FROM (${replies}) reply) AS replies
+        FROM (${selectPageInsights(viewerId, position)}) i
+      ) thread) AS threads
     FROM articles a LEFT JOIN LATERAL ${selectAccessInsightId(viewerId, sql`a.id`)} access ON true
     WHERE a.id = ${articleId} AND ${hasDiscussionAccess(viewerId, "a")}`);
   if (!row) return undefined;
 
-  const { viewerThreads, otherThreads, ...summary } = row;
-  const { items, nextCursor } = createPage(otherThreads ?? [], (thread) => thread.sequenceNumber);
-  return { ...summary, items: [...(viewerThreads ?? []), ...items].map(createThread), nextCursor };
+  const { threads, accessInsightId, ...summary } = row;
+  const viewerThreads = threads?.filter(({ id }) => id === accessInsightId) ?? [];
+  const otherThreads = threads?.filter(({ id }) => id !== accessInsightId) ?? [];
+  const { items, nextCursor } = createPage(otherThreads, (thread) => thread.sequenceNumber);
+  return { ...summary, items: [...viewerThreads, ...items].map(createThread), nextCursor };
 }

@@ -1,5 +1,4 @@
 import sql, { raw, type Sql } from "sql-template-tag";
-import { z } from "zod";
 import type { UiLanguage } from "../../constants.ts";
 import type { Queryable } from "../../database/database.ts";
 import { isArticlePublic } from "../../database/visibility.ts";
@@ -7,10 +6,10 @@ import {
   createPage,
   decodeCursor,
   PAGE_SIZE,
-  timePositionSchema,
+  LATEST_POSITION,
+  timeAndIdPositionSchema,
   type Page,
 } from "../../http/pagination.ts";
-import { idSchema } from "../../http/schemas.ts";
 import { selectAuthor } from "../me/queries.ts";
 import type { Card } from "./schemas.ts";
 
@@ -18,14 +17,6 @@ export interface LanguageSettings {
   uiLanguage: UiLanguage;
   translationsOn: boolean;
 }
-
-/** A position in a list that is ordered by a time, then by article id. */
-export const articlePositionSchema = z.tuple([timePositionSchema, idSchema]);
-export type ArticlePosition = z.infer<typeof articlePositionSchema>;
-
-export const NIL_ID = "00000000-0000-0000-0000-000000000000";
-/** Precedes every article in a newest-first list. */
-export const NEWEST_POSITION: ArticlePosition = ["9999-01-01T00:00:00Z", NIL_ID];
 
 /** The article is in the reader's language, or has a translation that the reader has turned on. */
 export function isInReaderLanguage(
@@ -65,7 +56,7 @@ export async function listWriterCards(
   database: Queryable,
   { viewer, writerIds, condition = sql`true`, cursor }: WriterCardRequest,
 ): Promise<Page<Card>> {
-  const [publishedAt, id] = decodeCursor(articlePositionSchema, cursor) ?? NEWEST_POSITION;
+  const [publishedAt, id] = decodeCursor(timeAndIdPositionSchema, cursor) ?? LATEST_POSITION;
   const newestFirst = raw(`ORDER BY a.published_at DESC, a.id DESC LIMIT ${PAGE_SIZE + 1}`);
   // Each writer contributes at most one page, read from an index, however much they have written.
   const cards = await database.queryRows<Card>(sql`

@@ -3,13 +3,14 @@ import { TOPIC_IDS } from "../../constants.ts";
 import type { Queryable } from "../../database/database.ts";
 import {
   decodeCursor,
+  EARLIEST_POSITION,
   encodeCursor,
+  timeAndIdPositionSchema,
   timePositionSchema,
   type Page,
 } from "../../http/pagination.ts";
 import type { Services } from "../../services.ts";
 import { reserveAudience } from "../reach/queries.ts";
-import { articlePositionSchema, NIL_ID } from "./cards.ts";
 import {
   countRecentFinishes,
   listSeenCandidates,
@@ -36,7 +37,7 @@ const pagingRunSchema = z.object({
     .max(TOPIC_IDS.length)
     .refine((streams) => new Set(streams.map(({ topicId }) => topicId)).size === streams.length),
   /** Null when the seen cards are exhausted, which ends the run. */
-  seenPosition: articlePositionSchema.nullable(),
+  seenPosition: timeAndIdPositionSchema.nullable(),
 });
 type PagingRun = z.infer<typeof pagingRunSchema>;
 
@@ -44,7 +45,7 @@ async function startRun(database: Queryable, reader: FeedReader, now: Date): Pro
   return {
     startedAt: now.toISOString(),
     streams: createTopicStreams(reader.topics, await countRecentFinishes(database, reader, now)),
-    seenPosition: [new Date(0).toISOString(), NIL_ID],
+    seenPosition: EARLIEST_POSITION,
   };
 }
 

@@ -3,11 +3,11 @@ import { addMilliseconds, DAY_MS } from "../../clock.ts";
 import type { TopicId } from "../../constants.ts";
 import type { Queryable } from "../../database/database.ts";
 import { isArticlePublic } from "../../database/visibility.ts";
+import type { TimePosition } from "../../http/pagination.ts";
 import {
   cardColumns,
   isInReaderLanguage,
   joinTranslation,
-  type ArticlePosition,
   type LanguageSettings,
 } from "./cards.ts";
 import type { Card } from "./schemas.ts";
@@ -52,9 +52,11 @@ export async function countRecentFinishes(
 
 /** Whether the reach row `r` suits the reader. Tier 0 goes only to readers who chose the topic. */
 function isReachEligible(reader: FeedReader): Sql {
-  return sql`${isInReaderLanguage(reader, sql`r.article_id`, sql`r.language`)}
-    AND (r.audience_limit IS NULL
-      OR (${reader.id !== null} AND (r.tier > 0 OR r.topic_id = ANY(${reader.topics}))))
+  const isUnlimited = sql`r.audience_limit IS NULL`;
+  const isInReach = reader.id
+    ? sql`(${isUnlimited} OR r.tier > 0 OR r.topic_id = ANY(${reader.topics}))`
+    : isUnlimited;
+  return sql`${isInReach} AND ${isInReaderLanguage(reader, sql`r.article_id`, sql`r.language`)}
     AND r.article_id NOT IN (SELECT unnest(${reader.finishedArticleIds ?? []}::uuid[]))`;
 }
 
@@ -122,7 +124,7 @@ export async function listUnseenCandidates(
 export interface SeenCandidateRequest {
   topicIds: TopicId[];
   startedAt: string;
-  position: ArticlePosition;
+  position: TimePosition;
   limit: number;
 }
 

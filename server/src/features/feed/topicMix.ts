@@ -1,7 +1,7 @@
 import { z } from "zod";
 import type { TopicId } from "../../constants.ts";
+import { LATEST_POSITION, timeAndIdPositionSchema } from "../../http/pagination.ts";
 import { topicIdSchema } from "../../http/schemas.ts";
-import { articlePositionSchema, NEWEST_POSITION } from "./cards.ts";
 
 // A favorite topic gets at most three cards for each card of another, which keeps runs short.
 const MAX_WEIGHT = 3;
@@ -15,7 +15,7 @@ export const topicStreamSchema = z.object({
   weight: z.number().min(1).max(MAX_WEIGHT),
   servedCount: z.int32().min(0),
   /** Null when the stream is exhausted. */
-  position: articlePositionSchema.nullable(),
+  position: timeAndIdPositionSchema.nullable(),
 });
 export type TopicStream = z.infer<typeof topicStreamSchema>;
 
@@ -33,7 +33,7 @@ export function createTopicStreams(
     isChosen: chosenTopics.includes(topicId),
     weight: 1 + ((MAX_WEIGHT - 1) * (finishCounts[topicId] ?? 0)) / favoriteCount,
     servedCount: 0,
-    position: NEWEST_POSITION,
+    position: LATEST_POSITION,
   }));
 }
 
