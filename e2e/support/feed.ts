@@ -68,15 +68,22 @@ export async function swipeUp(page: Page): Promise<void> {
     scrollTop: element.scrollTop,
     height: element.clientHeight,
   }));
-  // Playwright's touchscreen can only tap.
+  // Playwright's touchscreen can only tap. The timestamps describe a finger that rests before it
+  // lifts, because the length of a fling would depend on the machine's load.
   const session = await page.context().newCDPSession(page);
-  for (const [index, fraction] of [1, 0.9, 0.7, 0.5, 0.3].entries()) {
+  const endTime = Date.now() / 1000;
+  for (const [index, fraction] of [1, 0.9, 0.7, 0.5, 0.35].entries()) {
     await session.send("Input.dispatchTouchEvent", {
       type: index === 0 ? "touchStart" : "touchMove",
       touchPoints: [{ x: 160, y: height * fraction }],
+      timestamp: endTime - 0.4 + index * 0.05,
     });
   }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp: endTime,
+  });
   await session.detach();
   await expect
     .poll(() => pager.evaluate((element) => element.scrollTop))

@@ -51,7 +51,8 @@ export function CardPager({
       ref={listRef}
       testID="card-pager"
       data={[...cards, null]}
-      keyExtractor={(card) => card?.id ?? "lastPage"}
+      // Keyed by index, the last page is replaced by new cards instead of moving after them.
+      keyExtractor={(card, index) => card?.id ?? String(index)}
       renderItem={({ item: card, index }) => (
         <View style={[styles.page, { height: pageHeight }]}>
           {card ? (
