@@ -15,109 +15,109 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
-
-// Expo sets NODE_ENV to "production" when it bundles a release. A development build takes the
-// server's address from Metro.
-const isRelease = process.env.NODE_ENV === "production";
-if ((isRelease || apiUrl) && !HTTPS_ORIGIN.test(apiUrl ?? "")) {
-  throw new Error(
-    `EXPO_PUBLIC_API_URL must be an https:// origin such as https://asimon.example, received ${apiUrl}`,
-  );
+/** The server that hosts the API also hosts the article links, /a/{shortCode}. */
+function getLinkHosts(): string[] {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  // Expo sets NODE_ENV to "production" when it bundles a release. A development build takes the
+  // server's address from Metro.
+  if (!apiUrl && process.env.NODE_ENV !== "production") return [];
+  if (!HTTPS_ORIGIN.test(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// origin such as https://asimon.example, received "${apiUrl}"`,
+    );
+  }
+  return [new URL(apiUrl).hostname];
 }
 
-// The server that hosts the API also hosts the article links, /a/{shortCode}.
-const linkHosts = apiUrl ? [new URL(apiUrl).hostname] : [];
+/** The plugin assumes Firebase unless it receives iosUrlScheme, the reversed iOS client id. */
+function getGooglePlugins(): [string, object][] {
+  const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+  if (!iosClientId) return [];
+  const iosUrlScheme = iosClientId.split(".").reverse().join(".");
+  return [["@react-native-google-signin/google-signin", { iosUrlScheme }]];
+}
 
-// The plugin assumes Firebase unless it receives iosUrlScheme, the reversed iOS client id.
-const googlePlugins: [string, object][] = googleIosClientId
-  ? [
-      [
-        "@react-native-google-signin/google-signin",
-        { iosUrlScheme: googleIosClientId.split(".").reverse().join(".") },
-      ],
-    ]
-  : [];
-
-const nativeConfig: Partial<ExpoConfig> = {
-  platforms: ["ios", "android"],
-  orientation: "portrait",
-  icon: "./assets/icon.png",
-  locales: {
-    en: { ios: { CFBundleDisplayName: "Asimon", ...PERMISSION_TEXTS.en } },
-    he: {
-      ios: { CFBundleDisplayName: "אסימון", ...PERMISSION_TEXTS.he },
-      android: { app_name: "אסימון" },
-    },
-  },
-  ios: {
-    bundleIdentifier: APPLICATION_ID,
-    buildNumber: String(BUILD_NUMBER),
-    icon: {
-      light: "./assets/icon.png",
-      dark: "./assets/icon-dark.png",
-      tinted: "./assets/icon-tinted.png",
-    },
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
-    config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
-  },
-  android: {
-    package: APPLICATION_ID,
-    versionCode: BUILD_NUMBER,
-    adaptiveIcon: {
-      foregroundImage: "./assets/adaptive-icon.png",
-      monochromeImage: "./assets/adaptive-icon-monochrome.png",
-      backgroundColor: "#02756F",
-    },
-    // A backup would copy drafts and the cached journal to a third party.
-    allowBackup: false,
-    // Expo's template and netinfo declare these for features that the app does not use.
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.ACCESS_WIFI_STATE",
-    ],
-    intentFilters: linkHosts.map((host) => ({
-      action: "VIEW",
-      autoVerify: true,
-      category: ["BROWSABLE", "DEFAULT"],
-      data: [{ scheme: "https", host, pathPrefix: "/a/" }],
-    })),
-  },
-  plugins: [
-    "expo-font",
-    // supportsRTL and forcesRTL stay unset: on iOS they override I18nManager.forceRTL.
-    "expo-localization",
-    ["expo-secure-store", { faceIDPermission: false }],
-    [
-      "expo-audio",
-      {
-        microphonePermission: PERMISSION_TEXTS.en.NSMicrophoneUsageDescription,
-        enableBackgroundPlayback: false,
-      },
-    ],
-    [
-      "expo-image-picker",
-      {
-        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
-      },
-    ],
-    [
-      "expo-splash-screen",
-      {
-        image: "./assets/splash-icon.png",
-        imageWidth: 120,
-        backgroundColor: "#FAF9F6",
-        dark: { image: "./assets/splash-icon-dark.png", backgroundColor: "#151718" },
-      },
-    ],
-    ...googlePlugins,
-  ],
-};
-
-/** `config` is app.json, which the dev project shares. */
+/**
+ * `config` is app.json, which the dev project shares. The environment is read on each call, since
+ * Expo can load this module before it sets NODE_ENV and reads .env.
+ */
 export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
-  return { ...config, ...nativeConfig };
+  const linkHosts = getLinkHosts();
+  return {
+    ...config,
+    platforms: ["ios", "android"],
+    orientation: "portrait",
+    icon: "./assets/icon.png",
+    locales: {
+      en: { ios: { CFBundleDisplayName: "Asimon", ...PERMISSION_TEXTS.en } },
+      he: {
+        ios: { CFBundleDisplayName: "אסימון", ...PERMISSION_TEXTS.he },
+        android: { app_name: "אסימון" },
+      },
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
+      icon: {
+        light: "./assets/icon.png",
+        dark: "./assets/icon-dark.png",
+        tinted: "./assets/icon-tinted.png",
+      },
+      associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/adaptive-icon-monochrome.png",
+        backgroundColor: "#02756F",
+      },
+      // A backup would copy drafts and the cached journal to a third party.
+      allowBackup: false,
+      // Expo's template and netinfo declare these for features that the app does not use.
+      blockedPermissions: [
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.ACCESS_WIFI_STATE",
+      ],
+      intentFilters: linkHosts.map((host) => ({
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: [{ scheme: "https", host, pathPrefix: "/a/" }],
+      })),
+    },
+    plugins: [
+      "expo-font",
+      // supportsRTL and forcesRTL stay unset: on iOS they override I18nManager.forceRTL.
+      "expo-localization",
+      ["expo-secure-store", { faceIDPermission: false }],
+      [
+        "expo-audio",
+        {
+          microphonePermission: PERMISSION_TEXTS.en.NSMicrophoneUsageDescription,
+          enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        "expo-image-picker",
+        {
+          photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+          cameraPermission: false,
+        },
+      ],
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/splash-icon.png",
+          imageWidth: 120,
+          backgroundColor: "#FAF9F6",
+          dark: { image: "./assets/splash-icon-dark.png", backgroundColor: "#151718" },
+        },
+      ],
+      ...getGooglePlugins(),
+    ],
+  };
 }
