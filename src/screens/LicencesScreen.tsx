@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { ListGroup, ScreenHeader, ScreenTitle, ScrollScreen } from "@/components/shared";
 import { CreditRow } from "@/features/settings/CreditRow";
 import { CREDITS } from "@/features/settings/credits";
 import { useTranslation } from "@/i18n";
+import { spacing } from "@/theme";
 
 const GROUP_IDS = ["fonts", "dataSets", "libraries"] as const;
 
@@ -11,7 +13,7 @@ export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <ScrollScreen header={<ScreenHeader />}>
+    <ScrollScreen header={<ScreenHeader />} contentContainerStyle={styles.content}>
       <ScreenTitle
         title={t("settings.licences.title")}
         subtitle={t("settings.licences.subtitle")}
@@ -26,3 +28,7 @@ export function LicencesScreen(): ReactElement {
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+});

@@ -5,8 +5,8 @@ export const account = defineMessages({
     export: {
       action: "Export my data",
       shareTitle: "Your Asimon data",
-      offerTitle: "Take your writing with you",
-      offerMessage: "One file with your journal, replies, articles and drafts.",
+      offerTitle: "Keep a copy first",
+      offerMessage: "Your journal, replies, articles and drafts, all in one file.",
     },
     signOut: {
       thisDevice: {
@@ -18,7 +18,7 @@ export const account = defineMessages({
       allDevices: {
         action: "Sign out on all devices",
         title: "Sign out everywhere?",
-        message: "This signs you out here and on every other device. Your account stays as it is.",
+        message: "You'll be signed out here and on every other device. Your account won't change.",
         done: "You're signed out on all devices.",
       },
       unsentWriting:
@@ -54,7 +54,7 @@ export const account = defineMessages({
     export: {
       action: "ייצוא הנתונים שלי",
       shareTitle: "הנתונים שלך מאסימון",
-      offerTitle: "לקחת איתך את מה שכתבת",
+      offerTitle: "כדאי לשמור עותק קודם",
       offerMessage: "קובץ אחד עם היומן, התגובות, המאמרים והטיוטות שלך.",
     },
     signOut: {

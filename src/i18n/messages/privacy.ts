@@ -7,7 +7,7 @@ export const privacy = defineMessages({
     tracking: {
       title: "No ads, no tracking",
       message:
-        "The app talks only to Asimon's server, and to Google if you sign in with Google. There are no third-party analytics.",
+        "The app talks only to Asimon's server, and to Google if you sign in with Google. There are no third-party analytics, and our logs don't say who you are or what you read.",
     },
     account: {
       title: "Your account",
@@ -51,7 +51,7 @@ export const privacy = defineMessages({
     tracking: {
       title: "בלי פרסומות, בלי מעקב",
       message:
-        "האפליקציה פונה רק לשרת של אסימון, ולגוגל אם בחרת להיכנס עם גוגל. אין בה כלי ניתוח של צד שלישי.",
+        "האפליקציה פונה רק לשרת של אסימון, ולגוגל אם בחרת להיכנס עם גוגל. אין בה כלי ניתוח של צד שלישי, ויומני השרת לא מתעדים את זהותך או את מה שקראת.",
     },
     account: {
       title: "החשבון שלך",
