@@ -47,7 +47,8 @@ figcaption { margin-top: 8px; font-size: .875rem; color: var(--muted) }
 }
 
 export const UNAVAILABLE_STYLE = `
-main { min-height: 70vh; place-content: center; justify-items: center; text-align: center }
+main { min-height: 70vh; place-content: center; justify-items: center; text-align: center;
+  text-wrap: balance }
 main .ring { width: 132px; height: 132px; margin-bottom: 12px; border: 34px solid var(--primary-container) }
 h1 { font-size: 1.625rem }
 main .button { margin-top: 12px }
