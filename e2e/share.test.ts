@@ -55,9 +55,7 @@ test("a link on a first launch opens its article after onboarding", async ({ ser
   const { page } = await openApp({ isOnboarded: false });
   // In the preview, the page's address is the launch URL.
   const previewUrl = page.url();
-  await page.route(/\/a\//, async (route) =>
-    route.fulfill({ response: await route.fetch({ url: previewUrl }) }),
-  );
+  await page.route(/\/a\//, (route) => route.continue({ url: previewUrl }));
   await page.goto(`/a/${article.shortCode}?api=${server.url}`);
 
   await page.getByRole("button", { name: "Continue" }).tap();

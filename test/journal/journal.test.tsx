@@ -1,5 +1,7 @@
-import { getCurrentRouteName, SAMPLE_ARTICLES } from "@test/support";
+import { getCurrentRouteName, SAMPLE_ARTICLES, SAMPLE_USERS, signInAs } from "@test/support";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { signOut } from "@/api";
 
 import {
   createJournalBackend,
@@ -40,6 +42,17 @@ describe("states", () => {
     fireEvent.press(retryButton);
 
     expect(await screen.findByText(INSIGHT_TEXT)).toBeOnTheScreen();
+  });
+
+  it("shows the next account nothing of the previous one's journal", async () => {
+    const { backend } = await renderJournal([{}]);
+    await screen.findByText(INSIGHT_TEXT);
+    await act(signOut);
+
+    await act(() => signInAs(backend, SAMPLE_USERS.writer));
+
+    expect(await screen.findByRole("button", { name: "Find an idea" })).toBeOnTheScreen();
+    expect(screen.queryByText(INSIGHT_TEXT)).toBeNull();
   });
 
   it("shows the entries after an offline cold start", async () => {

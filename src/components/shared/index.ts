@@ -36,3 +36,4 @@ export { TopicDot } from "./TopicDot";
 export { TopicGrid } from "./TopicGrid";
 export { TopicTile } from "./TopicTile";
 export { useDiscardConfirmation } from "./useDiscardConfirmation";
+export { usePagingProps } from "./usePagingProps";

@@ -1,11 +1,10 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useRef, useState, type ReactElement } from "react";
-import { FlatList, RefreshControl, type ListRenderItemInfo } from "react-native";
+import { useRef, type ReactElement } from "react";
+import { FlatList, type ListRenderItemInfo } from "react-native";
 
 import { useConnectivityState, useErrorMessage } from "@/api";
-import { Notice, OfflineBanner, PagingFooter } from "@/components/shared";
+import { Notice, OfflineBanner, usePagingProps } from "@/components/shared";
 import { useTranslation } from "@/i18n";
-import { useAppTheme } from "@/theme";
 
 import { EntryRow } from "./EntryRow";
 import { JournalHeader } from "./JournalHeader";
@@ -30,27 +29,13 @@ function renderRow({ item }: ListRenderItemInfo<JournalRow>): ReactElement {
 
 export function JournalList({ rows, query }: JournalListProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const { isOffline } = useConnectivityState();
   const getErrorMessage = useErrorMessage();
   const resurfaced = useResurfacedEntry();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pagingProps = usePagingProps(query);
   const listRef = useRef<FlatList<JournalRow>>(null);
   useScrollToTop(listRef);
   const hasRefreshFailed = (query.isLoadingError || query.isRefetchError) && !query.isFetching;
-
-  async function refreshJournal(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchNextPageError) return;
-    // Without cancelRefetch, a call during a refetch only waits for it, so a second call follows.
-    if (query.isRefetching) await query.fetchNextPage({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
 
   return (
     <FlatList
@@ -58,16 +43,7 @@ export function JournalList({ rows, query }: JournalListProps): ReactElement {
       data={rows}
       renderItem={renderRow}
       windowSize={7}
-      onEndReached={loadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && !isOffline}
-          onRefresh={refreshJournal}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      {...pagingProps}
       ListHeaderComponent={
         <JournalHeader>
           <OfflineBanner message={t("journal.offline")} />
@@ -75,13 +51,12 @@ export function JournalList({ rows, query }: JournalListProps): ReactElement {
             <Notice
               tone="error"
               message={getErrorMessage(query.error)}
-              action={{ label: t("common.retry"), onPress: refreshJournal }}
+              action={{ label: t("common.retry"), onPress: query.refetch }}
             />
           )}
           {resurfaced && <ResurfacedCard entry={resurfaced.entry} onDismiss={resurfaced.dismiss} />}
         </JournalHeader>
       }
-      ListFooterComponent={<PagingFooter query={query} />}
     />
   );
 }
