@@ -15,7 +15,7 @@ test("a block hides the person's articles, insights and replies, and clears them
   const rex = await createTestUser(server, { displayName: "Rex Stone" });
   const article = await createTestArticle(server);
   const ownInsight = await createTestInsight(server, { article, user });
-  const { title } = await createTestArticle(server, {
+  const { id: rexArticleId, title } = await createTestArticle(server, {
     author: rex,
     title: "Bees choose by dancing",
   });
@@ -31,7 +31,10 @@ test("a block hides the person's articles, insights and replies, and clears them
   });
   const app = await openApp({
     user,
-    route: { name: "Discussion", params: { articleId: article.id } },
+    route: [
+      { name: "Article", params: { articleId: rexArticleId } },
+      { name: "Discussion", params: { articleId: article.id } },
+    ],
   });
   const { page, t } = app;
   const getStoredCache = () => page.evaluate(() => localStorage.getItem("asimon.queries") ?? "");
@@ -41,7 +44,7 @@ test("a block hides the person's articles, insights and replies, and clears them
   await page
     .getByRole("button", { name: t("discussion.insightMenu", { name: "Rex Stone" }) })
     .tap();
-  await page.getByText(t("safety.block.action", { name: "Rex Stone" })).tap();
+  await page.getByRole("menuitem", { name: t("safety.block.action", { name: "Rex Stone" }) }).tap();
   await page.getByRole("button", { name: t("safety.block.confirm"), exact: true }).tap();
 
   await expect(page.getByText(t("safety.block.done", { name: "Rex Stone" }))).toBeVisible();
@@ -50,6 +53,7 @@ test("a block hides the person's articles, insights and replies, and clears them
   await expect(page.getByText(reply.text)).toHaveCount(0);
   await expect.poll(getStoredCache).not.toContain(rex.id);
 
+  // The block has closed the article, so Back leads to the feed.
   await page.getByRole("button", { name: t("common.back") }).tap();
   await expect(page.getByText(article.title).filter({ visible: true })).toBeVisible();
   await expect(page.getByText(title)).toHaveCount(0);
@@ -66,7 +70,7 @@ test("a reported reply is removed under a rule, and its author can appeal once",
   await readerPage
     .getByRole("button", { name: t("discussion.reply.menu", { name: "Rex Stone" }) })
     .tap();
-  await readerPage.getByText(t("safety.report.action"), { exact: true }).tap();
+  await readerPage.getByRole("menuitem", { name: t("safety.report.action") }).tap();
   await readerPage.getByRole("radio", { name: t("rules.advertising.name") }).tap();
   await readerPage.getByRole("button", { name: t("safety.report.send") }).tap();
   await readerPage.getByRole("button", { name: t("common.done") }).tap();

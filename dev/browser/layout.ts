@@ -24,6 +24,8 @@ document.documentElement.lang = previewDirection === "rtl" ? "he" : "en";
 // On phones, textAlign "left" and "right" mean start and end on Text, but not on TextInput.
 // "fdjqy7" and "1ff274t" are the hashes in react-native-web's class names for these two styles.
 document.head.appendChild(document.createElement("style")).textContent = `
+  /* A menu is measured past the edge, which would make a mobile browser widen the page. */
+  #root { position: relative; overflow: clip; }
   :is([class*="fdjqy7"], [style*="text-align: left"]):not(input, textarea) {
     text-align: start !important;
   }

@@ -1,10 +1,13 @@
 import {
   createTestBlock,
+  createTestArticle,
   createTestInsight,
+  createTestReply,
   createTestUser,
 } from "../../../server/test/support/factories.ts";
 import {
   createTestModerator,
+  postAppeal,
   postDecision,
   toTarget,
 } from "../../../server/test/support/moderation.ts";
@@ -89,6 +92,27 @@ export const scenes: Scenes = {
     await app.restart();
     await app.page.getByText(t("safety.appeal.states.reversed.label")).waitFor();
     await capture("appeal-accepted");
+  },
+
+  async removalNotice({ server, openApp, capture, t, language }) {
+    const user = await createTestUser(server, { uiLanguage: language });
+    const article = await createTestArticle(server);
+    const insight = await createTestInsight(server, { article, user });
+    const replyOptions = {
+      insight,
+      user,
+      text: TEXTS[language].insight,
+      status: "removed",
+    } as const;
+    await createTestReply(server, replyOptions);
+    await postAppeal(user, toTarget("reply", await createTestReply(server, replyOptions)));
+
+    const { page } = await openApp({
+      user,
+      route: { name: "Discussion", params: { articleId: article.id } },
+    });
+    await page.getByText(t("safety.appeal.states.open.label")).waitFor();
+    await capture("removal-notice");
   },
 
   async suspension({ server, openApp, capture, t, language }) {
