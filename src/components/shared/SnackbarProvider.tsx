@@ -63,7 +63,8 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
     <SnackbarContext value={showSnackbar}>
       {children}
       {snackbar && (
-        <KeyboardStickyView style={styles.overlay}>
+        // A prop, because react-native-web ignores "box-none" in an animated view's style.
+        <KeyboardStickyView pointerEvents="box-none" style={styles.overlay}>
           <Snackbar
             // A new key restarts the timer for each message.
             key={snackbar.id}
@@ -101,7 +102,7 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  overlay: { ...StyleSheet.absoluteFill, overflow: "hidden", pointerEvents: "box-none" },
+  overlay: { ...StyleSheet.absoluteFill, overflow: "hidden" },
   // Clears the tab bar or a footer button.
   wrapper: {
     bottom: sizes.button + spacing.xl,
