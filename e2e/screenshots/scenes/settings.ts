@@ -52,6 +52,15 @@ export const scenes: Scenes = {
     await capture("settings-guest");
   },
 
+  async expiredSession({ openApp, capture, t }) {
+    const { page } = await openApp({
+      route,
+      stores: { session: { accountId: "expired-account" } },
+    });
+    await page.getByText(t("settings.expiredMessage")).waitFor();
+    await capture("settings-expired");
+  },
+
   async offlineModerator({ server, openApp, capture, t }) {
     const displayName = "Alexandra Montgomery-Rosenblatt of Haifa";
     const user = await createTestUser(server, { displayName, role: "moderator" });
