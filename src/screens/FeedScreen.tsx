@@ -32,7 +32,7 @@ export function FeedScreen(): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingHorizontal: insets.horizontal }]}>
       <View style={[styles.fill, styles.column]}>
-        <FeedHeader kind={selectedKind} onKindChange={setSelectedKind} />
+        <FeedHeader source={{ kind: selectedKind, settings }} onKindChange={setSelectedKind} />
         <View testID="feed-viewport" onLayout={onLayout} style={styles.fill}>
           {renderFeed("forYou")}
           {isSignedIn && renderFeed("following")}

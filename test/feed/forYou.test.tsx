@@ -199,6 +199,15 @@ describe("an empty feed", () => {
     expect(screen.getByText("Translated")).toBeOnTheScreen();
   });
 
+  it("does not claim to show saved ideas when offline", async () => {
+    const { backend } = await renderApp({ backend: createFeedBackend(0).backend });
+    await screen.findByRole("button", { name: "Add topics" });
+
+    act(() => backend.setOnline(false));
+
+    expect(screen.queryByText(/Showing saved ideas/)).toBeNull();
+  });
+
   it("loads the cards on Retry after a failure", async () => {
     const { backend } = createFeedBackend(1);
     backend.api.setFault("POST /feed/for-you", { type: "fail" });

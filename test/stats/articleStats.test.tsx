@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
 
 import { describeReach } from "@/features/stats/reach";
 import { createTranslator } from "@/i18n";
@@ -32,7 +31,7 @@ describe("the stats screen", () => {
     await screen.findByLabelText("Seen: 0");
     getReadEvents(backend.state).push({ readerId: "guest", articleId, kind: "seen" });
 
-    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await act(() => screen.getByTestId("stats-list").props.refreshControl.props.onRefresh());
 
     expect(await screen.findByLabelText("Seen: 1")).toBeOnTheScreen();
   });

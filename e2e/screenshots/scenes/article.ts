@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createTestArticle, createTestUser } from "../../../server/test/support/factories.ts";
 import type { AppOptions } from "../../support/app.ts";
+import { getFrenchArticle } from "../../support/feed.ts";
 import type { Scenes } from "../scene.ts";
 
 function getArticleRoute(articleId: string): AppOptions["route"] {
@@ -31,8 +32,9 @@ export const scenes: Scenes = {
 
   async hidden({ server, openApp, capture, language }) {
     const author = await createTestUser(server, { uiLanguage: language });
+    const text = getFrenchArticle().translations.find((entry) => entry.language === language);
     for (const status of ["flagged", "removed"] as const) {
-      const article = await createTestArticle(server, { author, status });
+      const article = await createTestArticle(server, { ...text, author, status });
       const { page } = await openApp({ user: author, route: getArticleRoute(article.id) });
       await page.getByRole("heading", { name: article.title }).waitFor();
       await capture(`article-${status}`);

@@ -13,7 +13,6 @@ export const scenes: Scenes = {
     const app = await openApp();
     await app.page.getByTestId("card-pager").waitFor();
     await capture("feed-full");
-    await swipeUp(app.page);
     await app.goOffline();
     await capture("feed-saved");
   },

@@ -21,7 +21,7 @@ export function Feed({ source, ...props }: FeedProps): ReactElement | null {
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
   const isOnScreen = useIsFocused() && props.isSelected;
-  const query = useFeedQuery(source, isOnScreen);
+  const query = useFeedQuery(source, { enabled: isOnScreen });
   const [refreshCount, setRefreshCount] = useState(0);
   const refresh = useMutation({
     mutationFn: () => refreshFeed(source),

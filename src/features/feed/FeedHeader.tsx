@@ -8,17 +8,19 @@ import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { CARD_GAP, CARD_MARGIN, HEADER_HEIGHT } from "./feedLayout";
-import type { FeedKind } from "./queries";
+import { useFeedQuery, type FeedKind, type FeedSource } from "./queries";
 import { useOpenComposer } from "./useOpenComposer";
 
 interface FeedHeaderProps {
-  kind: FeedKind;
+  /** The selected feed. */
+  source: FeedSource;
   onKindChange: (kind: FeedKind) => void;
 }
 
-export function FeedHeader({ kind, onKindChange }: FeedHeaderProps): ReactElement {
+export function FeedHeader({ source, onKindChange }: FeedHeaderProps): ReactElement {
   const { t } = useTranslation();
   const openComposer = useOpenComposer();
+  const hasCards = Boolean(useFeedQuery(source, { enabled: false }).data?.length);
 
   return (
     <View style={styles.header}>
@@ -28,14 +30,14 @@ export function FeedHeader({ kind, onKindChange }: FeedHeaderProps): ReactElemen
             { value: "forYou", label: t("feed.forYou") },
             { value: "following", label: t("feed.following") },
           ]}
-          value={kind}
+          value={source.kind}
           onChange={onKindChange}
           style={styles.tabs}
         />
         <AppIconButton icon="square-edit-outline" label={t("feed.write")} onPress={openComposer} />
         <NotificationsButton />
       </View>
-      <OfflineBanner message={t("feed.offline")} style={styles.banner} />
+      {hasCards && <OfflineBanner message={t("feed.offline")} style={styles.banner} />}
     </View>
   );
 }

@@ -71,7 +71,7 @@ function getFeedKey({ kind, settings }: FeedSource): unknown[] {
   return ["feed", kind, settings];
 }
 
-export function useFeedQuery(source: FeedSource, enabled: boolean): FeedQuery {
+export function useFeedQuery(source: FeedSource, { enabled }: { enabled: boolean }): FeedQuery {
   return useInfiniteQuery({
     queryKey: getFeedKey(source),
     queryFn: ({ pageParam, signal }) => fetchFeedPage(source, pageParam, signal),

@@ -41,6 +41,7 @@ export function StatsView({ article, stats, onRefresh }: StatsViewProps): ReactE
 
   return (
     <PagedList
+      testID="stats-list"
       query={{ ...insightsQuery, refetch: refreshStats }}
       keyExtractor={(insight) => insight.id}
       renderItem={({ item }) => <ReaderInsightCard insight={item} />}

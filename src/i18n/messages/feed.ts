@@ -21,8 +21,8 @@ export const feed = defineMessages({
       message: "You've read everything here for now.",
     },
     end: {
-      title: "That's every idea for now.",
-      message: "New ones arrive as people write them.",
+      title: "That's all for now.",
+      message: "New ideas will appear here.",
       followingTitle: "You're all caught up.",
       followingMessage: "That's everything from the writers you follow.",
       offlineTitle: "That's every saved idea.",
@@ -65,8 +65,8 @@ export const feed = defineMessages({
       offlineMessage: "עוד רעיונות ייטענו ברגע שהחיבור יחזור.",
     },
     followingEmpty: {
-      title: "כאן יופיעו מאמרים של מי שבמעקב שלך.",
-      message: "אהבת מאמר? נגיעה ב״מעקב״ תביא לכאן את המאמרים הבאים מאותו עט.",
+      title: "עדיין אין כאן מאמרים.",
+      message: "אהבת מאמר? אפשר לעקוב אחרי מי שכתבו אותו, והמאמרים הבאים שלהם יופיעו כאן.",
     },
     followingGuest: {
       title: "לא לפספס את הרעיון הבא.",
