@@ -13,6 +13,8 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void; loading?: boolean };
+  /** Leaves out the ring, where it would push the text off a short screen. */
+  isRingHidden?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Shown under the action. */
   children?: ReactNode;
@@ -25,6 +27,7 @@ export function EmptyState({
   message,
   tone = "info",
   action,
+  isRingHidden = false,
   style,
   children,
 }: EmptyStateProps): ReactElement {
@@ -33,9 +36,11 @@ export function EmptyState({
 
   return (
     <View style={[styles.container, style]}>
-      <Ring size={132} thickness={31} color={colors[background]}>
-        <AppIcon name={icon} size={36} color={content} />
-      </Ring>
+      {!isRingHidden && (
+        <Ring size={132} thickness={31} color={colors[background]}>
+          <AppIcon name={icon} size={36} color={content} />
+        </Ring>
+      )}
       <View style={styles.text}>
         <AppText variant="heading" align="center" role="heading">
           {title}

@@ -3,7 +3,7 @@ export { Card } from "./Card";
 export { Chip } from "./Chip";
 export { useConfirmation } from "./ConfirmationProvider";
 export { Divider } from "./Divider";
-export { EmptyState } from "./EmptyState";
+export { EmptyState, type EmptyStateProps } from "./EmptyState";
 export { ErrorState } from "./ErrorState";
 export { FeedbackProvider } from "./FeedbackProvider";
 export { LanguagePicker } from "./LanguagePicker";

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useErrorMessage } from "@/api";
-import { EmptyState } from "@/components/shared";
+import { EmptyState, type EmptyStateProps } from "@/components/shared";
 import { useRequireSignIn } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
 
@@ -12,12 +13,17 @@ interface DiscussionStateViewProps {
   discussion: Discussion;
 }
 
+// A lower window cannot fit the viewer's card, the ring and the message together.
+const MIN_WINDOW_HEIGHT_FOR_RING = 700;
+
 /** Stands in for other readers' insights, and says why there are none to show. */
 export function DiscussionStateView({ discussion }: DiscussionStateViewProps): ReactElement {
   const { state, article, insight, query } = discussion;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const requireSignIn = useRequireSignIn();
+  const { height } = useWindowDimensions();
+  if (state === "loading") return <DiscussionSkeleton />;
 
   function getText(
     name: "empty" | "emptyForWriter" | "unsent" | "removed" | "unavailable" | "signedOut",
@@ -28,64 +34,44 @@ export function DiscussionStateView({ discussion }: DiscussionStateViewProps): R
     };
   }
 
-  switch (state) {
-    case "loading":
-      return <DiscussionSkeleton />;
-    case "ready":
-      return <EmptyState icon="forum-outline" {...getText(insight ? "empty" : "emptyForWriter")} />;
-    case "locked":
-      return (
-        <EmptyState
-          icon="lock-outline"
-          title={t("discussion.locked.title")}
-          message={
-            article
-              ? t("discussion.locked.message", { count: article.insightCount })
-              : t("discussion.locked.messageWithoutCount")
-          }
-        />
-      );
-    case "unsent":
-      return <EmptyState icon="cloud-upload-outline" {...getText("unsent")} />;
-    case "flagged":
-      return (
-        <EmptyState
-          icon="shield-search"
-          tone="warning"
-          title={t("discussion.states.flagged.title")}
-          message={t("insight.flaggedMessage")}
-        />
-      );
-    case "removed":
-      return <EmptyState icon="lock-outline" tone="neutral" {...getText("removed")} />;
-    case "unavailable":
-      return <EmptyState icon="file-hidden" tone="neutral" {...getText("unavailable")} />;
-    case "signedOut":
-      return (
-        <EmptyState
-          icon="account-key-outline"
-          {...getText("signedOut")}
-          action={{ label: t("common.signIn"), onPress: requireSignIn }}
-        />
-      );
-    case "offline":
-      return (
-        <EmptyState
-          icon="cloud-off-outline"
-          tone="warning"
-          title={t("common.offlineTitle")}
-          message={t("common.offlineMessage")}
-        />
-      );
-    case "error":
-      return (
-        <EmptyState
-          icon="alert-circle-outline"
-          tone="error"
-          title={t("common.errorTitle")}
-          message={getErrorMessage(query.error)}
-          action={{ label: t("common.retry"), onPress: query.refetch }}
-        />
-      );
-  }
+  const contentByState: Record<typeof state, EmptyStateProps> = {
+    ready: { icon: "forum-outline", ...getText(insight ? "empty" : "emptyForWriter") },
+    locked: {
+      icon: "lock-outline",
+      title: t("discussion.locked.title"),
+      message: article
+        ? t("discussion.locked.message", { count: article.insightCount })
+        : t("discussion.locked.messageWithoutCount"),
+    },
+    unsent: { icon: "cloud-upload-outline", ...getText("unsent") },
+    flagged: {
+      icon: "shield-search",
+      tone: "warning",
+      title: t("discussion.states.flagged.title"),
+      message: t("insight.flaggedMessage"),
+    },
+    removed: { icon: "lock-outline", tone: "neutral", ...getText("removed") },
+    unavailable: { icon: "file-hidden", tone: "neutral", ...getText("unavailable") },
+    signedOut: {
+      icon: "account-key-outline",
+      ...getText("signedOut"),
+      action: { label: t("common.signIn"), onPress: requireSignIn },
+    },
+    offline: {
+      icon: "cloud-off-outline",
+      tone: "warning",
+      title: t("common.offlineTitle"),
+      message: t("common.offlineMessage"),
+    },
+    error: {
+      icon: "alert-circle-outline",
+      tone: "error",
+      title: t("common.errorTitle"),
+      message: getErrorMessage(query.error),
+      action: { label: t("common.retry"), onPress: query.refetch },
+    },
+  };
+  const isRingHidden = insight !== undefined && height < MIN_WINDOW_HEIGHT_FOR_RING;
+
+  return <EmptyState {...contentByState[state]} isRingHidden={isRingHidden} />;
 }
