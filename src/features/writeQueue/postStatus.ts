@@ -15,7 +15,7 @@ interface StoredPost {
   status: Schemas["PostStatus"];
 }
 
-export const MIN_CHECKING_DURATION_MS = 1000;
+const MIN_CHECKING_DURATION_MS = 1000;
 
 const useHeldPostIds = create<string[]>(() => []);
 
