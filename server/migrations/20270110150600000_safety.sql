@@ -81,7 +81,12 @@ SELECT 'article'::text AS target_type, id AS target_id, author_id, id AS article
   suspected_rule_id, matched_text, removal_rule_id
 FROM articles
 UNION ALL
-SELECT 'insight', id, user_id, article_id, NULL, revision,
+SELECT 'insight', id,
+  -- Deleting an account detaches its insights, and their open reports must still be decided.
+  coalesce(user_id, (
+    SELECT author_id FROM reports WHERE target_id = insights.id AND status = 'open' LIMIT 1
+  )),
+  article_id, NULL, revision,
   CASE status WHEN 'posted' THEN 'visible' WHEN 'withdrawn' THEN 'deleted' ELSE status END,
   NULL, text, suspected_rule_id, matched_text, removal_rule_id
 FROM insights

@@ -184,6 +184,20 @@ describe("POST /moderation/decisions", () => {
     expect(body.item.status).toBe("deleted");
   });
 
+  it.each(["article", "insight", "reply", "user"] as const)(
+    "decides a reported %s whose author has deleted the account",
+    async (type) => {
+      const { target, author, reader } = await createTestTarget(server, type);
+      const moderator = await createTestModerator(server);
+      await postReport(reader, target);
+      await author.delete("/me").expect(204);
+
+      await postDecision(moderator, target, "remove");
+
+      expect((await moderator.get("/moderation/queue")).body.counts.reports).toBe(0);
+    },
+  );
+
   it("refuses a suspended moderator", async () => {
     const { target } = await createTestTarget(server, "reply", "flagged");
     const moderator = await createTestUser(server, { role: "moderator", suspensionRuleId: "hate" });
