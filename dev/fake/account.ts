@@ -1,4 +1,5 @@
 import { deleteSessions } from "./auth";
+import { getDrafts } from "./drafts";
 import { getFollows } from "./follows";
 import { getInsights, getLiveInsights } from "./insights";
 import { getReplies } from "./replies";
@@ -16,7 +17,9 @@ export const accountRoutes: FakeRoute[] = [
       exportedAt: new Date().toISOString(),
       profile,
       articles: articles.filter(({ author }) => author.id === profile.id),
-      drafts: [],
+      drafts: getDrafts(state).flatMap(({ id, authorId, content, updatedAt }) =>
+        authorId === profile.id && content ? { id, ...content, updatedAt } : [],
+      ),
       insights,
       replies: getReplies(state).flatMap(({ userId, status, ...reply }) =>
         userId === profile.id && status !== "deleted" ? { ...reply, status } : [],

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, type Locator } from "@playwright/test";
 
-import type { TestUser } from "../../server/test/support/factories.ts";
+import type { TestClient } from "../../server/test/support/client.ts";
 import type { TestApp } from "./app.ts";
 
 export function getComposerRoute(draftId: string) {
@@ -10,7 +10,7 @@ export function getComposerRoute(draftId: string) {
 }
 
 /** Saves a draft as another device would, and returns its id. */
-export async function saveServerDraft(author: TestUser, content: object): Promise<string> {
+export async function saveServerDraft(author: TestClient, content: object): Promise<string> {
   const id = randomUUID();
   await author.put(`/drafts/${id}`, { ...content, revision: 0 }).expect(200);
   return id;

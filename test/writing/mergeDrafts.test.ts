@@ -46,3 +46,17 @@ it("keeps a photo that is not uploaded yet", () => {
 
   expect(merged.sections).toMatchObject([{ text: "A", photo }, { text: "B" }]);
 });
+
+it("keeps the file of a photo whose section changed elsewhere", () => {
+  const photo = { id: "photo-id", fileKey: "photo.jpg", width: 4, height: 3, caption: "" };
+  const local = createContent([], { sections: [{ ...createSection("A"), photo }] });
+  const remoteSection = { ...createSection("A there"), photo: { ...photo, fileKey: null } };
+
+  const merged = mergeDrafts(
+    toPayload(local),
+    local,
+    createContent([], { sections: [remoteSection] }),
+  );
+
+  expect(merged.sections).toMatchObject([{ text: "A there", photo }]);
+});

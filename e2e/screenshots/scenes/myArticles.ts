@@ -1,3 +1,5 @@
+import { createSession } from "../../../server/src/features/auth/sessions.ts";
+import { createClient } from "../../../server/test/support/client.ts";
 import { createTestArticle, createTestUser } from "../../../server/test/support/factories.ts";
 import { saveServerDraft } from "../../support/composer.ts";
 import { SAMPLE_DRAFTS } from "../sampleDrafts.ts";
@@ -6,11 +8,13 @@ import type { Scenes } from "../scene.ts";
 const route = { name: "MyArticles" } as const;
 
 export const scenes: Scenes = {
-  async full({ loadSample, language, openApp, capture, t }) {
+  async full({ server, loadSample, language, openApp, capture, t }) {
     const { writer, article } = await loadSample();
-    await saveServerDraft(writer, SAMPLE_DRAFTS[language]);
-    const edit = (await writer.get(`/drafts/${article.id}`)).body;
-    await writer.put(`/drafts/${article.id}`, { ...edit, takeaway: edit.title }).expect(200);
+    const token = await createSession(server.database, writer.id, server.clock.getNow());
+    const client = createClient(server, token);
+    await saveServerDraft(client, SAMPLE_DRAFTS[language]);
+    const edit = (await client.get(`/drafts/${article.id}`)).body;
+    await client.put(`/drafts/${article.id}`, { ...edit, takeaway: edit.title }).expect(200);
     const { page } = await openApp({ user: writer, route });
     await page.getByText(t("myArticles.unpublishedChanges")).waitFor();
     await capture("my-articles-full");

@@ -9,6 +9,8 @@ import { PagingFooter } from "./PagingFooter";
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, "data"> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
+  /** Defaults to the items of the query's pages. */
+  data?: Item[];
 }
 
 /** A list with gutters that loads the query's next page at its end and refetches on a pull. */

@@ -44,6 +44,8 @@ export function SpeakItCard({ draftId }: SpeakItCardProps): ReactElement {
 
   return (
     <>
+      {/* Above the card, where it is in view even when the card ends the screen. */}
+      {permission.data?.granted === false && <PermissionNotice message={t("speech.denied")} />}
       <Card onPress={openSpeak} style={styles.card}>
         <View style={[styles.icon, isUnavailable && styles.unavailableIcon]}>
           <AppIcon
@@ -59,7 +61,6 @@ export function SpeakItCard({ draftId }: SpeakItCardProps): ReactElement {
           </AppText>
         </View>
       </Card>
-      {permission.data?.granted === false && <PermissionNotice message={t("speech.denied")} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ interface OwnArticleCardProps {
 }
 
 const STATUS_BADGES = {
-  draft: { tone: "neutral", icon: "pencil-outline" },
+  draft: { tone: "neutral", icon: "circle-edit-outline" },
   published: { tone: "info", icon: "check" },
   flagged: { tone: "warning", icon: "clock-outline" },
   removed: { tone: "error", icon: "cancel" },

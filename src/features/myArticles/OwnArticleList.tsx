@@ -1,13 +1,12 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, type ReactElement } from "react";
-import { SectionList, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useErrorMessage } from "@/api";
 import {
   EmptyState,
   Notice,
   OfflineBanner,
-  PagingFooter,
+  PagedList,
   QueryState,
   SectionLabel,
 } from "@/components/shared";
@@ -20,17 +19,8 @@ import { OwnArticleSkeleton } from "./OwnArticleSkeleton";
 import { useOwnArticlesQuery } from "./queries";
 import { useLocalDrafts } from "./useLocalDrafts";
 
-interface Group {
-  key: "drafts" | "articles";
-  data: OwnArticle[];
-}
-
-function groupItems(items: OwnArticle[]): Group[] {
-  const groups: Group[] = [
-    { key: "drafts", data: items.filter(({ status }) => status === "draft") },
-    { key: "articles", data: items.filter(({ status }) => status !== "draft") },
-  ];
-  return groups.filter(({ data }) => data.length > 0);
+function getGroup(item: OwnArticle | undefined): "drafts" | "articles" | undefined {
+  return item && (item.status === "draft" ? "drafts" : "articles");
 }
 
 export function OwnArticleList(): ReactElement {
@@ -41,16 +31,26 @@ export function OwnArticleList(): ReactElement {
   const serverItems = data?.pages.flatMap((page) => page.items) ?? [];
   const items = overlayLocalDrafts(serverItems, useLocalDrafts(), query.dataUpdatedAt);
   // Drafts on this device stay reachable when the server's list cannot be loaded.
-  const groups = data || items.length > 0 ? groupItems(items) : undefined;
+  const isReady = data !== undefined || items.length > 0;
 
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  function renderItem({ item, index }: { item: OwnArticle; index: number }): ReactElement {
+    const group = getGroup(item);
+    return (
+      <View style={styles.item}>
+        {group && group !== getGroup(items[index - 1]) && (
+          <SectionLabel style={styles.groupLabel}>{t(`myArticles.${group}`)}</SectionLabel>
+        )}
+        <OwnArticleCard item={item} />
+      </View>
+    );
+  }
 
   return (
     <QueryState
-      query={{ data: groups, error, isFetching, refetch }}
+      query={{ data: isReady ? items : undefined, error, isFetching, refetch }}
       skeleton={<OwnArticleSkeleton />}
     >
-      {(sections) => (
+      {() => (
         <>
           <OfflineBanner message={t("myArticles.offline")} style={styles.banner} />
           {!data && error && !isFetching && (
@@ -61,20 +61,10 @@ export function OwnArticleList(): ReactElement {
               style={styles.banner}
             />
           )}
-          <SectionList
-            sections={sections}
-            stickySectionHeadersEnabled={false}
-            renderSectionHeader={({ section }) => (
-              <View style={styles.groupLabel}>
-                <SectionLabel>{t(`myArticles.${section.key}`)}</SectionLabel>
-              </View>
-            )}
-            renderItem={({ item }) => (
-              <View style={styles.item}>
-                <OwnArticleCard item={item} />
-              </View>
-            )}
-            onEndReached={() => query.hasNextPage && !isFetching && query.fetchNextPage()}
+          <PagedList
+            query={query}
+            data={items}
+            renderItem={renderItem}
             ListEmptyComponent={
               <EmptyState
                 icon="feather"
@@ -82,8 +72,6 @@ export function OwnArticleList(): ReactElement {
                 message={t("myArticles.emptyMessage")}
               />
             }
-            ListFooterComponent={<PagingFooter query={query} />}
-            contentContainerStyle={styles.list}
           />
         </>
       )}
@@ -93,7 +81,6 @@ export function OwnArticleList(): ReactElement {
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  list: { flexGrow: 1, paddingHorizontal: spacing.gutter },
-  groupLabel: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  item: { paddingBottom: spacing.md },
+  item: { gap: spacing.sm, paddingBottom: spacing.md },
+  groupLabel: { paddingTop: spacing.md },
 });

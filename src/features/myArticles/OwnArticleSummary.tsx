@@ -46,7 +46,7 @@ export function OwnArticleSummary({ item, onPress }: OwnArticleSummaryProps): Re
         <TopicTile topicId={item.topicId} size={TILE_SIZE} />
       ) : (
         <View style={styles.blankTile}>
-          <AppIcon name="pencil-outline" size={24} color="onSurfaceVariant" />
+          <AppIcon name="text-box-outline" size={24} color="onSurfaceVariant" />
         </View>
       )}
     </AppPressable>

@@ -42,7 +42,12 @@ export function overlayLocalDrafts(
   fetchedAtMs: number,
 ): OwnArticle[] {
   const newerDrafts = localDrafts
-    .filter((draft) => !draft.isPublished && isNewerThanList(draft, fetchedAtMs))
+    .filter((draft) =>
+      // Changes to an article that was deleted elsewhere stay reachable as a draft.
+      draft.isPublished
+        ? hasLocalOnlyData(draft) && !serverItems.some(({ id }) => id === draft.id)
+        : isNewerThanList(draft, fetchedAtMs),
+    )
     .sort((first, second) => second.updatedAtMs - first.updatedAtMs);
   const otherItems = serverItems
     .filter(({ id }) => !newerDrafts.some((draft) => draft.id === id))

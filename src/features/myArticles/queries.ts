@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -27,7 +28,9 @@ export function useOwnArticlesQuery(): UseInfiniteQueryResult<InfiniteData<OwnAr
       callApi((api) => api.GET("/me/articles", { params: { query: { cursor } } }), { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // Refetch on every return to the screen, and not for each autosave of a composer above it.
     staleTime: 0,
+    subscribed: useIsFocused(),
   });
 }
 
@@ -44,6 +47,7 @@ function removeListItem(id: string): void {
 export async function deleteDraft(id: string): Promise<void> {
   await discardDraft(id);
   removeListItem(id);
+  void queryClient.invalidateQueries({ queryKey: OWN_ARTICLES_KEY });
 }
 
 export async function discardChanges(id: string): Promise<void> {

@@ -92,6 +92,8 @@ export const composer = defineMessages({
       reachLabel: "How it finds readers",
       reach:
         "It goes first to {{readerCount}} readers who chose {{topic}}. Each time enough of them read to the end, it reaches four times as many.",
+      statsTitle: "See how it's doing",
+      statsSubtitle: "Its readers, and what they took from it",
       viewArticle: "View the article",
     },
     save: {
@@ -201,6 +203,8 @@ export const composer = defineMessages({
       reachLabel: "איך הוא מגיע לקהל",
       reach:
         "תחילה הוא יוצג ל־{{readerCount}} אנשים שבחרו בנושא {{topic}}. בכל פעם שמספיק מהם קוראים עד הסוף, הקהל גדל פי ארבעה.",
+      statsTitle: "איך הולך למאמר?",
+      statsSubtitle: "כמה קראו, ומה לקחו ממנו",
       viewArticle: "לצפייה במאמר",
     },
     save: {

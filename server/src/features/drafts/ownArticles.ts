@@ -10,7 +10,7 @@ import {
 } from "../../http/pagination.ts";
 import { idSchema } from "../../http/schemas.ts";
 import { countArticleWords } from "../articles/articleText.ts";
-import { selectInsightCount } from "../articles/queries.ts";
+import { isReaderInsight } from "../stats/queries.ts";
 import type { DraftContent, OwnArticle } from "./schemas.ts";
 
 const positionSchema = z.tuple([z.boolean(), timePositionSchema, idSchema]);
@@ -26,7 +26,8 @@ export async function listOwnArticles(
 ): Promise<Page<OwnArticle>> {
   const [isDraft, date, id] = decodeCursor(positionSchema, cursor) ?? FIRST_POSITION;
   const rows = await database.queryRows<OwnArticleRow>(sql`
-    SELECT item.*, ${selectInsightCount(authorId, sql`item.id`)} AS "insightCount"
+    SELECT item.*,
+      (SELECT count(*) FROM insights i WHERE ${isReaderInsight(authorId, sql`item.id`)}) AS "insightCount"
     FROM (
       SELECT d.id, 'draft' AS status, NULL AS "removalRuleId", d.content->>'topicId' AS "topicId",
         d.content->>'language' AS language, d.content->>'title' AS title, 0 AS "wordCount",

@@ -23,7 +23,7 @@ export async function assertArticleAuthor(
 }
 
 /** The insights row `i` is a posted insight on the article by someone other than its author. */
-function isReaderInsight(authorId: string, articleId: string): Sql {
+export function isReaderInsight(authorId: string, articleId: string | Sql): Sql {
   return sql`i.article_id = ${articleId} AND i.user_id <> ${authorId} AND ${isPostPublic(authorId, "i")}`;
 }
 

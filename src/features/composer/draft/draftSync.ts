@@ -86,7 +86,7 @@ export function saveDraft(id: string): Promise<void> {
     try {
       await pushDraft(id);
       setSaveFailure(id, undefined);
-      void queryClient.invalidateQueries({ queryKey: OWN_ARTICLES_KEY, refetchType: "none" });
+      void queryClient.invalidateQueries({ queryKey: OWN_ARTICLES_KEY });
     } catch (error) {
       setSaveFailure(id, { error, content: findDraft(id)?.content ?? draft.content });
     }

@@ -2,9 +2,11 @@ import { normalizeLine } from "@/utils/text";
 
 import {
   isJsonEqual,
+  listPhotos,
   toSectionPayload,
   type DraftContent,
   type DraftPayload,
+  type DraftPhoto,
   type DraftSection,
   type LineField,
 } from "./draftContent";
@@ -47,6 +49,13 @@ function mergeSections(
   return merged;
 }
 
+/** The server's copy has no file keys, and a file that nothing refers to is deleted. */
+function restoreFileKey(section: DraftSection, localPhotos: DraftPhoto[]): DraftSection {
+  const { photo } = section;
+  const fileKey = localPhotos.find(({ id }) => id === photo?.id)?.fileKey;
+  return photo && fileKey ? { ...section, photo: { ...photo, fileKey } } : section;
+}
+
 /**
  * Three-way merge of this device's content and the server's, which both descend from `base`.
  * Where both changed the same line or section, the result holds both texts.
@@ -58,12 +67,15 @@ export function mergeDrafts(
 ): DraftContent {
   const mergeField = (field: LineField): string =>
     mergeLine(base[field], local[field], remote[field]);
+  const remoteSections = remote.sections.map((section) =>
+    restoreFileKey(section, listPhotos(local)),
+  );
   return {
     topicId: local.topicId === base.topicId ? remote.topicId : local.topicId,
     language: local.language === base.language ? remote.language : local.language,
     title: mergeField("title"),
     teaser: mergeField("teaser"),
-    sections: mergeSections(base.sections, local.sections, remote.sections),
+    sections: mergeSections(base.sections, local.sections, remoteSections),
     takeaway: mergeField("takeaway"),
   };
 }

@@ -1,6 +1,6 @@
 import ISO6391 from "iso-639-1";
 
-import { UI_LANGUAGES, type UiLanguage } from "@/constants";
+import type { UiLanguage } from "@/constants";
 
 // From the Unicode CLDR (Unicode License v3), because Hermes has no Intl.DisplayNames.
 import hebrewNames from "./hebrewNames.json";
@@ -13,6 +13,7 @@ export interface LanguageOption {
 }
 
 const HEBREW_NAMES: Record<string, string | undefined> = hebrewNames;
+const COMMON_CODES = ["en", "he", "ar", "ru", "fr", "es", "de", "pt", "it", "uk"];
 
 export function getNativeLanguageName(code: string): string {
   return ISO6391.getNativeName(code);
@@ -27,7 +28,11 @@ function toSearchText(text: string): string {
   return text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().trim();
 }
 
-/** Lists the ISO 639-1 languages that match `query`: the app's own first, then by name. */
+function getRank({ code }: LanguageOption): number {
+  return COMMON_CODES.includes(code) ? COMMON_CODES.indexOf(code) : COMMON_CODES.length;
+}
+
+/** Lists the ISO 639-1 languages that match `query`: common ones first, then by name. */
 export function searchLanguages(query: string, uiLanguage: UiLanguage): LanguageOption[] {
   const searchText = toSearchText(query);
   const matches = ISO6391.getAllCodes()
@@ -42,8 +47,6 @@ export function searchLanguages(query: string, uiLanguage: UiLanguage): Language
       ),
     );
 
-  const getRank = ({ code }: LanguageOption): number =>
-    UI_LANGUAGES.some((uiCode) => uiCode === code) ? 0 : 1;
   const { compare } = new Intl.Collator(uiLanguage);
   return matches.sort(
     (first, second) =>

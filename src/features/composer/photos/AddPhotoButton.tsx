@@ -29,6 +29,8 @@ export function AddPhotoButton({ draftId, sectionKey }: AddPhotoButtonProps): Re
 
   return (
     <>
+      {picking.data === "denied" && <PermissionNotice message={t("composer.photo.denied")} />}
+      {picking.isError && <Notice tone="error" message={t("errors.codes.photo_invalid")} />}
       <AppButton
         variant="text"
         compact
@@ -38,8 +40,6 @@ export function AddPhotoButton({ draftId, sectionKey }: AddPhotoButtonProps): Re
         onPress={() => picking.mutate()}
         style={styles.button}
       />
-      {picking.data === "denied" && <PermissionNotice message={t("composer.photo.denied")} />}
-      {picking.isError && <Notice tone="error" message={t("errors.codes.photo_invalid")} />}
     </>
   );
 }
