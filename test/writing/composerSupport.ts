@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeBackend, renderScreen, SAMPLE_USERS } from "@test/support";
 
@@ -40,7 +40,9 @@ export function getServerDraft(backend) {
 }
 
 export async function press(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  // Not returned: a handler's promise may wait for a dialog that the test answers next.
+  await act(async () => void fireEvent.press(button));
 }
 
 export function typeText(label, text) {

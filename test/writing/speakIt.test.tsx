@@ -1,13 +1,13 @@
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { requestRecordingPermissionsAsync, useAudioRecorder } from "expo-audio";
+import { requestRecordingPermissionsAsync } from "expo-audio";
 
 import { getCurrentRouteName } from "@test/support";
 
 import { SAMPLE_SPOKEN_PARTS } from "../../dev/fake/speech";
 import { openDraft, press } from "./composerSupport";
 
-const recorder = useAudioRecorder();
+const recorder = jest.requireMock("expo-audio").useAudioRecorder();
 
 function setRecorderStatus(status) {
   recorder.getStatus.mockReturnValue({ isRecording: true, metering: -20, ...status });

@@ -85,7 +85,7 @@ export const composer = defineMessages({
       article: { title: "Your idea is out", subtitle: "Anyone who follows you can read it now." },
       edit: {
         title: "Changes published",
-        subtitle: "The article keeps its date, its stats and its reach.",
+        subtitle: "It keeps its date, stats and reach.",
       },
       flagged: "It stays hidden from readers until a moderator has reviewed it.",
       removed: "It stays removed. You can appeal from Your articles.",
@@ -93,7 +93,7 @@ export const composer = defineMessages({
       reach:
         "It goes first to {{readerCount}} readers who chose {{topic}}. Each time enough of them read to the end, it reaches four times as many.",
       statsTitle: "See how it's doing",
-      statsSubtitle: "Its readers, and what they took from it",
+      statsSubtitle: "Stats and readers' insights",
       viewArticle: "View the article",
     },
     save: {
