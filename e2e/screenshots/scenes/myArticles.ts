@@ -20,7 +20,7 @@ export const scenes: Scenes = {
     await capture("my-articles-full");
     const title = edit.title;
     await page.getByRole("button", { name: t("myArticles.optionsOf", { title }) }).tap();
-    await page.getByText(t("myArticles.deleteArticle.label")).tap();
+    await page.getByRole("menuitem", { name: t("myArticles.deleteArticle.label") }).tap();
     await capture("my-articles-delete");
   },
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useConnectivityState } from "@/api";
 import { AppIconButton, AppSpinner } from "@/components/primitives";
-import { Card, OverflowMenu, StatusBadge } from "@/components/shared";
+import { Card, Notice, OverflowMenu, StatusBadge } from "@/components/shared";
 import { RemovalNotice } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
@@ -45,15 +45,15 @@ export function OwnArticleCard({ item }: OwnArticleCardProps): ReactElement {
     <Card style={styles.card}>
       <OwnArticleSummary item={item} onPress={isDraft ? openComposer : openArticle} />
       {removalRuleId && <RemovalNotice targetType="article" targetId={id} ruleId={removalRuleId} />}
+      {!isDraft && hasUnpublishedChanges && (
+        <Notice {...STATUS_BADGES.draft} message={t("myArticles.unpublishedChanges")} />
+      )}
+      {item.isUnsaved && isOffline && (
+        <Notice tone="neutral" icon="cloud-off-outline" message={t("composer.save.localOnly")} />
+      )}
       <View style={styles.footer}>
-        <View style={styles.badges}>
+        <View style={styles.status}>
           <StatusBadge {...STATUS_BADGES[status]} label={t(`myArticles.status.${status}`)} />
-          {!isDraft && hasUnpublishedChanges && (
-            <StatusBadge {...STATUS_BADGES.draft} label={t("myArticles.unpublishedChanges")} />
-          )}
-          {item.isUnsaved && isOffline && (
-            <StatusBadge icon="cloud-off-outline" label={t("composer.save.localOnly")} />
-          )}
         </View>
         {!isDraft && (
           <AppIconButton
@@ -84,12 +84,6 @@ export function OwnArticleCard({ item }: OwnArticleCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
   footer: { flexDirection: "row", alignItems: "center", marginEnd: -spacing.sm },
-  badges: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
-  },
+  status: { flex: 1, flexDirection: "row", paddingVertical: spacing.sm },
   spinner: { width: sizes.touchTarget, alignItems: "center" },
 });
