@@ -27,7 +27,7 @@ export function AboutGroup(): ReactElement {
     <ListGroup label={t("settings.about")}>
       <ListRow
         icon="shield-check-outline"
-        title={t("settings.rules")}
+        title={t("safety.rules.title")}
         hasChevron
         onPress={() => navigation.navigate("Rules")}
       />

@@ -15,7 +15,7 @@ export function AccountGroup(): ReactElement {
     <ListGroup label={t("settings.account")}>
       <ListRow
         icon="account-cancel-outline"
-        title={t("settings.blockedUsers")}
+        title={t("safety.blocked.title")}
         hasChevron
         onPress={() => navigation.navigate("BlockedUsers")}
       />

@@ -35,21 +35,21 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
         {!suspensionRuleId && (
           <ListRow
             icon="pencil-outline"
-            title={t("settings.editProfile")}
+            title={t("profile.edit.title")}
             hasChevron
             onPress={() => navigation.navigate("EditProfile")}
           />
         )}
         <ListRow
           icon="text-box-multiple-outline"
-          title={t("settings.myArticles")}
+          title={t("myArticles.title")}
           hasChevron
           onPress={() => navigation.navigate("MyArticles")}
         />
         {role === "moderator" && (
           <ListRow
             icon="shield-search"
-            title={t("settings.moderationQueue")}
+            title={t("moderation.title")}
             hasChevron
             onPress={() => navigation.navigate("ModerationQueue")}
           />
