@@ -1,4 +1,5 @@
 import type { ConfigContext, ExpoConfig } from "expo/config";
+import { withXcodeProject } from "expo/config-plugins";
 
 const APPLICATION_ID = "app.asimon";
 // Both stores require a higher number for each upload.
@@ -37,14 +38,23 @@ function getGooglePlugins(): [string, object][] {
   return [["@react-native-google-signin/google-signin", { iosUrlScheme }]];
 }
 
+/** Makes an iOS build keep Hermes debug information in a source map, as an Android build does. */
+function addIosSourceMap(config: ExpoConfig): ExpoConfig {
+  return withXcodeProject(config, (mod) => {
+    const sourceMapPath = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+    mod.modResults.addBuildProperty("SOURCEMAP_FILE", sourceMapPath, "Release");
+    return mod;
+  });
+}
+
 /**
  * `config` is app.json, which the dev project shares. The environment is read on each call, since
  * Expo can load this module before it sets NODE_ENV and reads .env.
  */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
   const linkHosts = getLinkHosts();
-  return {
-    ...config,
+  return addIosSourceMap({
+    ...(config as ExpoConfig),
     platforms: ["ios", "android"],
     orientation: "portrait",
     icon: "./assets/icon.png",
@@ -119,5 +129,5 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       ],
       ...getGooglePlugins(),
     ],
-  };
+  });
 }

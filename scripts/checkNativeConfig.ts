@@ -59,7 +59,9 @@ function checkAndroidProject(directory: string): void {
 function checkIosProject(directory: string): void {
   const infoPlist = readText(directory, "Asimon/Info.plist");
   assert.deepEqual(listUsageKeys(infoPlist), [IOS_DEBUG_USAGE_KEY, ...IOS_USAGE_KEYS]);
-  assert.match(readText(directory, "Asimon.xcodeproj/project.pbxproj"), /Strip Local Network Keys/);
+  const xcodeProject = readText(directory, "Asimon.xcodeproj/project.pbxproj");
+  assert.match(xcodeProject, /Strip Local Network Keys/);
+  assert.match(xcodeProject, /SOURCEMAP_FILE = /);
   assert.match(infoPlist, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.doesNotMatch(infoPlist, /UIBackgroundModes/);
   assert.match(infoPlist, /<string>asimon<\/string>/);
