@@ -1,6 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from "react-native";
+import {
+  PixelRatio,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from "react-native";
 import { FlatList } from "react-native-gesture-handler";
 
 import { CardPage } from "./CardPage";
@@ -20,6 +26,9 @@ interface CardPagerProps {
   onRefresh: () => void;
 }
 
+// Android truncates the snap interval to whole pixels, and a lost pixel would add up with each card.
+const SNAP_INTERVAL_EPSILON = 0.001;
+
 /** A native scroll view that moves one card for each swipe. */
 export function CardPager({
   cards,
@@ -33,7 +42,7 @@ export function CardPager({
   const listRef = useRef<FlatList<Card | null>>(null);
   const [initialIndex] = useState(currentIndex);
   const [focusedIndex, setFocusedIndex] = useState<number>();
-  const pageHeight = height - NEXT_CARD_EDGE;
+  const pageHeight = PixelRatio.roundToNearestPixel(height - NEXT_CARD_EDGE);
   useScrollToTop(listRef);
 
   const handlePageAction = useCallback((index: number) => {
@@ -72,7 +81,7 @@ export function CardPager({
       initialNumToRender={2}
       windowSize={5}
       pagingEnabled
-      snapToInterval={pageHeight}
+      snapToInterval={pageHeight + SNAP_INTERVAL_EPSILON}
       disableIntervalMomentum
       decelerationRate="fast"
       showsVerticalScrollIndicator={false}
