@@ -1,9 +1,8 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useForm, type Control } from "react-hook-form";
 
 import { callApi, hasErrorCode, queryClient, useErrorMessage } from "@/api";
-import { useConfirmation, useSnackbar } from "@/components/shared";
+import { useDiscardConfirmation, useSnackbar } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
 import { useSessionStore, type CurrentUser } from "@/stores/sessionStore";
@@ -35,7 +34,6 @@ async function saveProfile({ displayName, bio }: ProfileValues): Promise<void> {
 export function useProfileForm(user: CurrentUser): ProfileForm {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const showSnackbar = useSnackbar();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, setError, formState } = useForm<ProfileValues>({
@@ -44,16 +42,7 @@ export function useProfileForm(user: CurrentUser): ProfileForm {
   });
   const { isDirty, isSubmitting, isSubmitSuccessful, errors } = formState;
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t("profile.edit.discardTitle"),
-      message: t("profile.edit.discardMessage"),
-      confirmLabel: t("common.discard"),
-      cancelLabel: t("profile.edit.keepEditing"),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useDiscardConfirmation(isDirty && !isSubmitSuccessful);
 
   useEffect(() => {
     if (isSubmitSuccessful) navigation.goBack();
