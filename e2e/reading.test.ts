@@ -6,8 +6,7 @@ import { createTestArticle, createTestUser } from "../server/test/support/factor
 import { getCard, getFrenchArticle } from "./support/feed.ts";
 import { expect, test } from "./support/fixtures.ts";
 
-async function getLeftEdge(locator: Locator) {
-  await locator.waitFor();
+function getLeftEdge(locator: Locator) {
   return locator.evaluate((element) => element.getBoundingClientRect().left);
 }
 
@@ -55,11 +54,11 @@ test("mirrors the layout in Hebrew, but not an English article", async ({ server
 
   const { page, t } = await openApp({ language: "he", route });
 
+  await expect(page.getByRole("heading", { name: article.title })).toHaveCSS("direction", "ltr");
+  await expect(page.getByText(article.takeaway)).toHaveCSS("direction", "ltr");
   const backButton = page.getByRole("button", { name: t("common.back") });
   const menuButton = page.getByRole("button", { name: t("common.moreOptions") });
   expect(await getLeftEdge(backButton)).toBeGreaterThan(await getLeftEdge(menuButton));
-  await expect(page.getByRole("heading", { name: article.title })).toHaveCSS("direction", "ltr");
-  await expect(page.getByText(article.takeaway)).toHaveCSS("direction", "ltr");
 });
 
 test("counts three readers who open an article and one who finishes", async ({
