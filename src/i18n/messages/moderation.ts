@@ -43,9 +43,9 @@ export const moderation = defineMessages({
     },
     fullArticle: "The full article",
     review: "Read and decide",
-    dismissReports: "No violation",
+    dismissReports: "Allow",
     openHint: "Opens the article, the reports and the author's history",
-    actions: { approve: "Approve", remove: "Remove…", reverse: "Restore", uphold: "Keep removed" },
+    actions: { approve: "Approve", remove: "Remove…", reverse: "Restore", uphold: "Decline" },
     results: {
       approve: "Approved",
       remove: "Removed. The author was told why.",
@@ -111,7 +111,7 @@ export const moderation = defineMessages({
     review: "קריאה והחלטה",
     dismissReports: "אין הפרה",
     openHint: "פתיחת המאמר, הדיווחים וההחלטות הקודמות",
-    actions: { approve: "אישור", remove: "הסרה…", reverse: "החזרה", uphold: "דחיית הערעור" },
+    actions: { approve: "אישור", remove: "הסרה…", reverse: "החזרה", uphold: "דחייה" },
     results: {
       approve: "התוכן אושר",
       remove: "התוכן הוסר, ונשלחה התראה עם הסיבה.",
