@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { TOPIC_IDS } from "../server/src/constants.ts";
-import { createTestArticle, createTestUser } from "../server/test/support/factories.ts";
-import { createMany } from "../server/test/support/feed.ts";
+import { createMany, createTestArticle, createTestUser } from "../server/test/support/factories.ts";
 import type { TestServer } from "../server/test/support/testServer.ts";
 import { SMALL_PHONE_VIEWPORT } from "./support/browser.ts";
 import { expectCurrentCard, getCard, LONGEST_TEXT, swipeUp } from "./support/feed.ts";

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { createTestArticle, createTestUser } from "../support/factories.ts";
-import { createMany } from "../support/feed.ts";
+import { createMany, createTestArticle, createTestUser } from "../support/factories.ts";
 import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();

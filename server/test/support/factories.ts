@@ -13,6 +13,10 @@ import type { TestServer } from "./testServer.ts";
 
 type Entity = { id: string };
 
+export function createMany<Item>(count: number, create: (index: number) => Promise<Item>) {
+  return Promise.all(Array.from({ length: count }, (_, index) => create(index)));
+}
+
 interface UserOptions {
   email?: string;
   displayName?: string | null;

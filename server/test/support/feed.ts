@@ -30,7 +30,3 @@ export async function sendReadEvents(
   const events = articles.map(({ id }) => ({ articleId: id, kind }));
   await reader.post("/read-events", { events }).expect(204);
 }
-
-export function createMany<Item>(count: number, create: (index: number) => Promise<Item>) {
-  return Promise.all(Array.from({ length: count }, (_, index) => create(index)));
-}

@@ -2,13 +2,13 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { describe, expect, it, onTestFinished } from "vitest";
-import { extractFeatures } from "../src/features/contentCheck/classifier/features.ts";
-import { scoreFeatures } from "../src/features/contentCheck/classifier/linearModel.ts";
-import { trainModels } from "../src/features/contentCheck/classifier/training.ts";
-import { contentCheck } from "../src/features/contentCheck/contentCheck.ts";
-import { evaluateContentCheck } from "../src/features/contentCheck/evaluation.ts";
-import { readLabelledRows } from "../src/features/contentCheck/labelledRows.ts";
-import { tokenizeText } from "../src/features/contentCheck/tokenizer.ts";
+import { extractFeatures } from "../../src/features/contentCheck/classifier/features.ts";
+import { scoreFeatures } from "../../src/features/contentCheck/classifier/linearModel.ts";
+import { trainModels } from "../../src/features/contentCheck/classifier/training.ts";
+import { contentCheck } from "../../src/features/contentCheck/contentCheck.ts";
+import { evaluateContentCheck } from "../../src/features/contentCheck/evaluation.ts";
+import { readLabelledRows } from "../../src/features/contentCheck/labelledRows.ts";
+import { tokenizeText } from "../../src/features/contentCheck/tokenizer.ts";
 
 function createRow(overrides = {}) {
   return {

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { createClient } from "./support/client.ts";
+import { createClient } from "../support/client.ts";
 import {
   createTestArticle,
   createTestBlock,
   createTestInsight,
   createTestUser,
-} from "./support/factories.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+} from "../support/factories.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 const guest = createClient(server);

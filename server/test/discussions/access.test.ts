@@ -1,9 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { createClient } from "./support/client.ts";
-import { createTestArticle, createTestInsight, createTestUser } from "./support/factories.ts";
-import { createParticipant, postReply } from "./support/posts.ts";
-import { openSocket } from "./support/socket.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { createClient } from "../support/client.ts";
+import { createTestArticle, createTestInsight, createTestUser } from "../support/factories.ts";
+import { createParticipant, postReply } from "../support/posts.ts";
+import { openSocket } from "../support/socket.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

@@ -1,7 +1,7 @@
 import { countGraphemes } from "unicode-segmenter/grapheme";
 import { expect, it } from "vitest";
-import { countWords, normalizeLine, normalizeParagraphs } from "../src/text/normalization.ts";
-import fixtures from "./fixtures/texts.json" with { type: "json" };
+import { countWords, normalizeLine, normalizeParagraphs } from "../../src/text/normalization.ts";
+import fixtures from "../fixtures/texts.json" with { type: "json" };
 
 // The app's tests read the same fixtures, which keeps both sides' counts equal.
 it.each(fixtures)("normalizes and counts $name", (fixture) => {

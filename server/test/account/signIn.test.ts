@@ -1,10 +1,9 @@
 import sql from "sql-template-tag";
 import { describe, expect, it } from "vitest";
-import { DAY_MS, MINUTE_MS } from "../src/clock.ts";
-import { createClient } from "./support/client.ts";
-import { createTestUser } from "./support/factories.ts";
-import { createMany } from "./support/feed.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { DAY_MS, MINUTE_MS } from "../../src/clock.ts";
+import { createClient } from "../support/client.ts";
+import { createMany, createTestUser } from "../support/factories.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 const guest = createClient(server);

@@ -1,18 +1,12 @@
 import fc from "fast-check";
 import sql from "sql-template-tag";
 import { describe, expect, it } from "vitest";
-import { DAY_MS, SECOND_MS } from "../src/clock.ts";
-import { createClient } from "./support/client.ts";
-import { createTestArticle, createTestUser } from "./support/factories.ts";
-import {
-  createMany,
-  getForYouPage,
-  listForYouCards,
-  listForYouIds,
-  sendReadEvents,
-} from "./support/feed.ts";
-import { clearDatabase } from "./support/testDatabase.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { DAY_MS, SECOND_MS } from "../../src/clock.ts";
+import { createClient } from "../support/client.ts";
+import { createMany, createTestArticle, createTestUser } from "../support/factories.ts";
+import { getForYouPage, listForYouCards, listForYouIds, sendReadEvents } from "../support/feed.ts";
+import { clearDatabase } from "../support/testDatabase.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

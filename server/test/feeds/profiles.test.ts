@@ -1,10 +1,9 @@
 import { describe, expect, it } from "vitest";
-import { DAY_MS } from "../src/clock.ts";
-import { createClient } from "./support/client.ts";
-import { createTestArticle, createTestUser } from "./support/factories.ts";
-import { createMany } from "./support/feed.ts";
-import { VIOLATING_TEXT } from "./support/posts.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { DAY_MS } from "../../src/clock.ts";
+import { createClient } from "../support/client.ts";
+import { createMany, createTestArticle, createTestUser } from "../support/factories.ts";
+import { VIOLATING_TEXT } from "../support/posts.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

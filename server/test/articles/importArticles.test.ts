@@ -2,9 +2,9 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sql from "sql-template-tag";
 import { expect, it } from "vitest";
-import { importArticles } from "../src/features/articles/importArticles.ts";
-import { createTemporaryDirectory } from "./support/temporaryDirectory.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { importArticles } from "../../src/features/articles/importArticles.ts";
+import { createTemporaryDirectory } from "../support/temporaryDirectory.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 const STARTER_PATH = "content/starter-articles.json";

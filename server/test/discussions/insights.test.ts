@@ -1,17 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { MINUTE_MS } from "../src/clock.ts";
-import { clampLocalDate } from "../src/features/insights/localDate.ts";
-import { createTestArticle, createTestUser } from "./support/factories.ts";
-import { createMany } from "./support/feed.ts";
+import { MINUTE_MS } from "../../src/clock.ts";
+import { clampLocalDate } from "../../src/features/insights/localDate.ts";
+import { createMany, createTestArticle, createTestUser } from "../support/factories.ts";
 import {
   createParticipant,
   getDiscussion,
   getViewerInsight,
   postInsight,
   VIOLATING_TEXT,
-} from "./support/posts.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+} from "../support/posts.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 const FAMILY_EMOJI = "👨‍👩‍👧‍👦";

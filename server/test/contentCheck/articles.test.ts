@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { describe, expect, it } from "vitest";
-import { contentCheck } from "../src/features/contentCheck/contentCheck.ts";
+import { contentCheck } from "../../src/features/contentCheck/contentCheck.ts";
 
 const starterArticles = JSON.parse(
-  readFileSync(new URL("../content/starter-articles.json", import.meta.url), "utf8"),
+  readFileSync(new URL("../../content/starter-articles.json", import.meta.url), "utf8"),
 );
 
 function getTexts({ title, teaser, sections, takeaway }) {

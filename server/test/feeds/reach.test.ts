@@ -1,10 +1,15 @@
 import { describe, expect, it } from "vitest";
-import { HOUR_MS, SECOND_MS } from "../src/clock.ts";
-import { releaseUnseenReservations } from "../src/features/reach/jobs.ts";
-import { createClient } from "./support/client.ts";
-import { createTestArticle, createTestInsight, createTestUser } from "./support/factories.ts";
-import { createMany, listForYouIds, sendReadEvents } from "./support/feed.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { HOUR_MS, SECOND_MS } from "../../src/clock.ts";
+import { releaseUnseenReservations } from "../../src/features/reach/jobs.ts";
+import { createClient } from "../support/client.ts";
+import {
+  createMany,
+  createTestArticle,
+  createTestInsight,
+  createTestUser,
+} from "../support/factories.ts";
+import { listForYouIds, sendReadEvents } from "../support/feed.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

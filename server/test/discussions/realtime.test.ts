@@ -7,10 +7,14 @@ import {
   MAX_FRAMES_PER_HEARTBEAT,
   MAX_SUBSCRIPTION_COUNT,
   sendHeartbeat,
-} from "../src/realtime/connection.ts";
-import { MAX_FRAME_BYTE_COUNT } from "../src/realtime/realtime.ts";
-import { createTestArticle, createTestReply, createTestUser } from "./support/factories.ts";
-import { createMany } from "./support/feed.ts";
+} from "../../src/realtime/connection.ts";
+import { MAX_FRAME_BYTE_COUNT } from "../../src/realtime/realtime.ts";
+import {
+  createMany,
+  createTestArticle,
+  createTestReply,
+  createTestUser,
+} from "../support/factories.ts";
 import {
   createDiscussion,
   createParticipant,
@@ -18,10 +22,10 @@ import {
   postInsight,
   postReply,
   VIOLATING_TEXT,
-} from "./support/posts.ts";
-import { startServerProcess } from "./support/serverProcess.ts";
-import { openSocket, openSubscribedSocket } from "./support/socket.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+} from "../support/posts.ts";
+import { startServerProcess } from "../support/serverProcess.ts";
+import { openSocket, openSubscribedSocket } from "../support/socket.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { publishArticle } from "../src/features/articles/service.ts";
-import { catchUpTranslations } from "../src/features/translations/jobs.ts";
-import { createClient } from "./support/client.ts";
-import { createTestUser, createWords } from "./support/factories.ts";
-import { VIOLATING_TEXT } from "./support/posts.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+import { publishArticle } from "../../src/features/articles/service.ts";
+import { catchUpTranslations } from "../../src/features/translations/jobs.ts";
+import { createClient } from "../support/client.ts";
+import { createTestUser, createWords } from "../support/factories.ts";
+import { VIOLATING_TEXT } from "../support/posts.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

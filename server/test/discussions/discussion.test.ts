@@ -1,15 +1,19 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { createTestArticle, createTestInsight, createTestReply } from "./support/factories.ts";
-import { createMany } from "./support/feed.ts";
+import {
+  createMany,
+  createTestArticle,
+  createTestInsight,
+  createTestReply,
+} from "../support/factories.ts";
 import {
   createDiscussion,
   createParticipant,
   getDiscussion,
   postReply,
   VIOLATING_TEXT,
-} from "./support/posts.ts";
-import { useTestServer } from "./support/useTestServer.ts";
+} from "../support/posts.ts";
+import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 

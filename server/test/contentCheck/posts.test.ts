@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { contentCheck } from "../src/features/contentCheck/contentCheck.ts";
+import { contentCheck } from "../../src/features/contentCheck/contentCheck.ts";
 
 describe("checkPost", () => {
   it.each([
