@@ -4,6 +4,7 @@ import type { FakeState } from "./fake/state";
 import { FakeApi } from "./fakeApi";
 import { FakeSocket } from "./fakeSocket";
 
+const FAKE_API_URL = "https://asimon.example";
 const FAKE_GOOGLE_EMAIL = "google.user@example.com";
 
 export interface FakeBackend {
@@ -14,7 +15,13 @@ export interface FakeBackend {
   /** The services that replace the real server's. */
   services: Pick<
     Services,
-    "apiUrl" | "fetch" | "uploadFile" | "openSocket" | "reachability" | "googleSignIn"
+    | "apiUrl"
+    | "fetch"
+    | "uploadFile"
+    | "getPhotoUrl"
+    | "openSocket"
+    | "reachability"
+    | "googleSignIn"
   >;
 }
 
@@ -36,7 +43,7 @@ export function createFakeBackend(state: FakeState = {}): FakeBackend {
       listeners.forEach((listener) => listener(value));
     },
     services: {
-      apiUrl: "https://asimon.example",
+      apiUrl: FAKE_API_URL,
       fetch,
       // The handler receives the upload's text fields and its `fileUri` as the body.
       uploadFile: async ({ url, headers, signal, fields, fileUri, onProgress }) => {
@@ -45,6 +52,7 @@ export function createFakeBackend(state: FakeState = {}): FakeBackend {
         onProgress?.(1);
         return { status: response.status, body: await response.text() };
       },
+      getPhotoUrl: (photoId) => `${FAKE_API_URL}/photos/${photoId}`,
       openSocket: socket.openSocket,
       reachability: {
         subscribe: (listener) => {

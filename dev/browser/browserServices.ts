@@ -7,6 +7,7 @@ import { layout } from "./layout";
 import { PaperMenu } from "./PaperMenu";
 
 const TOKEN_KEY = "asimon.dev.token";
+const PHOTO_ACCESS_KEY = "asimon.dev.photoAccess";
 
 export function createBrowserServices(apiUrl: string): Services {
   const reachability = createReachability(apiUrl);
@@ -19,6 +20,7 @@ export function createBrowserServices(apiUrl: string): Services {
     apiUrl,
     fetch: (request) => fetch(request),
     uploadFile,
+    getPhotoUrl: (photoId) => `${apiUrl}/photos/${photoId}`,
     // A browser cannot set headers on the handshake.
     openSocket: (options) =>
       bindSocket(
@@ -31,6 +33,8 @@ export function createBrowserServices(apiUrl: string): Services {
       deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
     },
     fileStorage,
+    // A browser has no such permission, so a stored value stands in for the user's answer.
+    requestPhotoAccess: async () => localStorage.getItem(PHOTO_ACCESS_KEY) !== "denied",
     sharing,
     googleSignIn: {
       isConfigured: true,

@@ -7,8 +7,9 @@ import { StyleSheet, View } from "react-native";
 import { App } from "@/App";
 
 import { getDevApiUrl } from "../apiAddress";
+import { addPhotoFiles } from "../fakePhotos";
 import { createBrowserServices } from "./browserServices";
-import { loadKeptFiles } from "./files";
+import { fileStorage, loadKeptFiles } from "./files";
 import { createPreviewBackend } from "./previewBackend";
 
 const API_KEY = "asimon.dev.api";
@@ -26,7 +27,7 @@ const apiSetting = getApiSetting();
 const isFakeApi = process.env.EXPO_PUBLIC_FAKE_API === "1" || apiSetting === "fake";
 const services = {
   ...createBrowserServices(apiSetting ?? getDevApiUrl(location.href)),
-  ...(isFakeApi && createPreviewBackend().services),
+  ...(isFakeApi && addPhotoFiles(createPreviewBackend(), fileStorage)),
 };
 
 // react-native-web resolves start and end styles from the nearest `dir` prop.

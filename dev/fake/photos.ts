@@ -5,9 +5,11 @@ import type { Schemas } from "@/api/types";
 import { defineFakeRoute, type FakeRoute } from "./route";
 import { defineCollection } from "./state";
 
-export const getPhotos = defineCollection<Schemas["PhotoSize"]>("photos");
+/** dev/fakePhotos.ts adds the file and its real size. A test has neither. */
+export type FakePhoto = Schemas["PhotoSize"] & { fileKey?: string };
 
-/** The fake keeps no pixels, so a published photo shows as its empty frame. */
+export const getPhotos = defineCollection<FakePhoto>("photos");
+
 export const photoRoutes: FakeRoute[] = [
   defineFakeRoute("post", "/photos", ({ state, requireViewer }) => {
     requireViewer();

@@ -96,10 +96,14 @@ export interface Services {
   fetch: (request: Request) => Promise<Response>;
   /** Sends a multipart POST. Rejects on a network failure or an abort, not on an error status. */
   uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
+  /** The address from which an image view loads an uploaded photo. */
+  getPhotoUrl: (photoId: string) => string;
   openSocket: (options: SocketOptions) => SocketConnection;
   reachability: Reachability;
   tokenStorage: TokenStorage;
   fileStorage: FileStorage;
+  /** Asks for access to the photo library, and resolves to whether it is granted. */
+  requestPhotoAccess?: () => Promise<boolean>;
   sharing: Sharing;
   googleSignIn: GoogleSignIn;
   layout: Layout;

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from "expo";
+import { requestMediaLibraryPermissionsAsync } from "expo-image-picker";
 import * as SecureStore from "expo-secure-store";
 import { I18nManager } from "react-native";
 
@@ -49,10 +50,12 @@ export function createNativeServices(apiUrl: string): Services {
     apiUrl,
     fetch: (request) => fetch(request),
     uploadFile,
+    getPhotoUrl: (photoId) => `${apiUrl}/photos/${photoId}`,
     openSocket,
     reachability: createReachability(apiUrl),
     tokenStorage,
     fileStorage,
+    requestPhotoAccess: async () => (await requestMediaLibraryPermissionsAsync()).granted,
     sharing,
     googleSignIn,
     layout,
