@@ -15,8 +15,9 @@ export function isNotBlocked(viewerId: ViewerId, userId: Sql): Sql {
 
 /** The user's profile and posts can be shown: not blocked either way, suspended or deleted. */
 export function isUserVisible(viewerId: ViewerId, userId: Sql): Sql {
-  return sql`(${isNotBlocked(viewerId, userId)} AND NOT EXISTS (
-    SELECT FROM users hidden_user WHERE hidden_user.id = ${userId} AND hidden_user.is_hidden))`;
+  // OFFSET 0 keeps this one index probe per row. As a join, it can scan every hidden user per row.
+  return sql`(${isNotBlocked(viewerId, userId)} AND NOT EXISTS (SELECT FROM users hidden_user
+    WHERE hidden_user.id = ${userId} AND hidden_user.is_hidden OFFSET 0))`;
 }
 
 /** The article can be listed to the viewer, and its discussion takes posts. */

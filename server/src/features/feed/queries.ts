@@ -85,10 +85,6 @@ export async function listUnseenCandidates(
     article_id: position?.[1],
     quota,
   }));
-  const isNextInStream = sql`r.topic_id = stream.topic_id AND ${isReachEligible(reader)}
-    AND (r.published_at, r.article_id) < (stream.published_at, stream.article_id)`;
-  const newestFirst = sql`ORDER BY published_at DESC, article_id DESC`;
-
   const { candidates } = await database.queryRequiredRow<{ candidates: Candidate[] | null }>(sql`
     WITH reserved AS MATERIALIZED (
       SELECT r.* FROM readings reading, LATERAL (
@@ -102,21 +98,21 @@ export async function listUnseenCandidates(
     FROM json_to_recordset(${JSON.stringify(streams)})
       AS stream (topic_id text, published_at timestamptz, article_id uuid, quota integer),
     LATERAL (
-      (SELECT r.published_at, r.article_id, card,
-          r.audience_limit IS NOT NULL AND reading.reserved_at IS NULL AS needs_reservation
-        FROM article_reach r
-        LEFT JOIN LATERAL (
-          SELECT * FROM readings WHERE reader_id = ${reader.id} AND article_id = r.article_id OFFSET 0
-        ) reading ON true,
-        LATERAL (SELECT * FROM (${selectEligibleCard(reader)}) eligible
-          WHERE reading.finished_at IS NULL AND coalesce(reading.seen_at, 'infinity') >= ${startedAt}
-          OFFSET 0) card
-        WHERE r.has_capacity AND ${isNextInStream}
-        ${newestFirst} LIMIT stream.quota)
-      UNION ALL
-      SELECT r.published_at, r.article_id, card, false
-        FROM reserved r, LATERAL (${selectEligibleCard(reader)}) card WHERE ${isNextInStream}
-      ${newestFirst} LIMIT stream.quota
+      SELECT r.published_at, r.article_id, card,
+        r.audience_limit IS NOT NULL AND reading.reserved_at IS NULL AS needs_reservation
+      FROM (
+        SELECT *, has_capacity AS is_open FROM article_reach UNION ALL SELECT *, true FROM reserved
+      ) r
+      LEFT JOIN LATERAL (
+        SELECT reserved_at, seen_at, finished_at FROM readings
+        WHERE reader_id = ${reader.id} AND article_id = r.article_id OFFSET 0
+      ) reading ON true,
+      LATERAL (SELECT * FROM (${selectEligibleCard(reader)}) eligible
+        WHERE reading.finished_at IS NULL AND coalesce(reading.seen_at, 'infinity') >= ${startedAt}
+        OFFSET 0) card
+      WHERE r.is_open AND r.topic_id = stream.topic_id AND ${isReachEligible(reader)}
+        AND (r.published_at, r.article_id) < (stream.published_at, stream.article_id)
+      ORDER BY r.published_at DESC, r.article_id DESC LIMIT stream.quota
     ) next`);
   return candidates ?? [];
 }

@@ -54,15 +54,12 @@ export function getCardRank({ servedCount, weight }: TopicStream, offset: number
 
 /** Divides the next `cardCount` cards between `streams`. Streams with no share are left out. */
 export function allocateCards(streams: TopicStream[], cardCount: number): Map<TopicStream, number> {
-  const slots = streams.flatMap((stream) =>
-    Array.from({ length: cardCount }, (_, offset) => ({
-      stream,
-      rank: getCardRank(stream, offset),
-    })),
-  );
   const quotas = new Map<TopicStream, number>();
-  for (const { stream } of slots.sort((a, b) => a.rank - b.rank).slice(0, cardCount)) {
-    quotas.set(stream, (quotas.get(stream) ?? 0) + 1);
+  const getQuota = (stream: TopicStream): number => quotas.get(stream) ?? 0;
+  const getNextRank = (stream: TopicStream): number => getCardRank(stream, getQuota(stream));
+  for (let count = 0; count < cardCount; count += 1) {
+    const next = streams.reduce((a, b) => (getNextRank(b) < getNextRank(a) ? b : a));
+    quotas.set(next, getQuota(next) + 1);
   }
   return quotas;
 }
