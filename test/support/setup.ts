@@ -8,6 +8,14 @@ configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
+// Lists, tabs and animations set state from their own timers, which can fire between two awaits.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = Object.assign(
+  (callback: (...args: unknown[]) => void, delayMs?: number, ...args: unknown[]) =>
+    startTimer(() => void act(() => void callback(...args)), delayMs),
+  startTimer,
+);
+
 // Garbage-collection timers would keep the test process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
