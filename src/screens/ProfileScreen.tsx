@@ -43,7 +43,9 @@ export function ProfileScreen({ route }: ScreenProps<"Profile">): ReactElement {
       header={<ScreenHeader actions={menuItems.length > 0 && <OverflowMenu items={menuItems} />} />}
     >
       <QueryState query={query} skeleton={<ProfileSkeleton />}>
-        {(profile) => <ProfileView profile={profile} articlesQuery={articlesQuery} />}
+        {(profile) => (
+          <ProfileView profile={profile} articlesQuery={articlesQuery} onRefresh={query.refetch} />
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { getCurrentRouteName, renderScreen, SAMPLE_ARTICLES, SAMPLE_USERS } from "@test/support";
 
@@ -34,6 +34,16 @@ describe("a writer's profile", () => {
     fireEvent.press(await screen.findByRole("button", { name: "Follow" }));
 
     expect(await screen.findByText("1 follower · 4 articles")).toBeOnTheScreen();
+  });
+
+  it("updates the profile on a pull to refresh", async () => {
+    const { backend } = await openProfile(member);
+    const list = await screen.findByTestId("profile-list");
+    backend.state.users = [member, { ...writer, bio: "Now writing about sleep." }];
+
+    await act(() => list.props.refreshControl.props.onRefresh());
+
+    expect(await screen.findByText("Now writing about sleep.")).toBeOnTheScreen();
   });
 
   it("says when the profile is not available", async () => {

@@ -12,8 +12,14 @@ type PagingProps = Pick<
   "onEndReached" | "ListFooterComponent" | "refreshControl"
 >;
 
-/** Returns the list props that load the query's next page at the end and refetch on a pull. */
-export function usePagingProps(query: UseInfiniteQueryResult): PagingProps {
+/**
+ * Returns the list props that load the query's next page at the end and refetch on a pull.
+ * A pull also calls `onRefresh`.
+ */
+export function usePagingProps(
+  query: UseInfiniteQueryResult,
+  onRefresh?: () => unknown,
+): PagingProps {
   const { colors } = useAppTheme();
   const { isOffline } = useConnectivityState();
   // Not `isRefetching`, which would also show the spinner for background refetches.
@@ -21,7 +27,7 @@ export function usePagingProps(query: UseInfiniteQueryResult): PagingProps {
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await Promise.all([query.refetch(), onRefresh?.()]);
     setIsRefreshing(false);
   }
 

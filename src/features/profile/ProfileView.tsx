@@ -22,16 +22,19 @@ import type { Profile, ProfileArticlesQuery } from "./queries";
 interface ProfileViewProps {
   profile: Profile;
   articlesQuery: ProfileArticlesQuery;
+  onRefresh: () => void;
 }
 
-export function ProfileView({ profile, articlesQuery }: ProfileViewProps): ReactElement {
+export function ProfileView({ profile, articlesQuery, onRefresh }: ProfileViewProps): ReactElement {
   const { t } = useTranslation();
   const openComposer = useOpenComposer();
   const isOwnProfile = useCurrentUser()?.id === profile.id;
 
   return (
     <PagedList
+      testID="profile-list"
       query={articlesQuery}
+      onRefresh={onRefresh}
       keyExtractor={(card) => card.id}
       renderItem={({ item }) => <ArticleRow card={item} />}
       ItemSeparatorComponent={Divider}

@@ -34,15 +34,11 @@ export function StatsView({ article, stats, onRefresh }: StatsViewProps): ReactE
     </Skeleton>
   );
 
-  function refreshStats(): ReturnType<typeof insightsQuery.refetch> {
-    onRefresh();
-    return insightsQuery.refetch();
-  }
-
   return (
     <PagedList
       testID="stats-list"
-      query={{ ...insightsQuery, refetch: refreshStats }}
+      query={insightsQuery}
+      onRefresh={onRefresh}
       keyExtractor={(insight) => insight.id}
       renderItem={({ item }) => <ReaderInsightCard insight={item} />}
       ListHeaderComponent={
