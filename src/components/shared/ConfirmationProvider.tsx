@@ -10,6 +10,7 @@ import {
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { ConfirmationDialog, type ConfirmationOptions } from "./ConfirmationDialog";
+import { WindowOverlay } from "./WindowOverlay";
 
 /** Resolves to true when the user confirms, and to false on cancel or dismissal. */
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
@@ -50,7 +51,11 @@ export function ConfirmationProvider({ children }: ConfirmationProviderProps): R
       <View aria-hidden={options !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {options && <ConfirmationDialog {...options} onResolve={resolveConfirmation} />}
+      {options && (
+        <WindowOverlay isModal>
+          <ConfirmationDialog {...options} onResolve={resolveConfirmation} />
+        </WindowOverlay>
+      )}
     </ConfirmationContext>
   );
 }

@@ -13,6 +13,8 @@ import { Snackbar } from "react-native-paper";
 import { AppPressable, AppText } from "@/components/primitives";
 import { radii, sizes, spacing } from "@/theme";
 
+import { WindowOverlay } from "./WindowOverlay";
+
 interface SnackbarAction {
   label: string;
   onPress: () => void;
@@ -63,39 +65,40 @@ export function SnackbarProvider({ children }: SnackbarProviderProps): ReactElem
     <SnackbarContext value={showSnackbar}>
       {children}
       {snackbar && (
-        // A prop, because react-native-web ignores "box-none" in an animated view's style.
-        <KeyboardStickyView pointerEvents="box-none" style={styles.overlay}>
-          <Snackbar
-            // A new key restarts the timer for each message.
-            key={snackbar.id}
-            visible={snackbar.isVisible}
-            duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
-            onDismiss={hideSnackbar}
-            // showSnackbar announces the message; a live region would repeat it on Android.
-            accessibilityLiveRegion="none"
-            wrapperStyle={styles.wrapper}
-            contentStyle={styles.content}
-            style={styles.snackbar}
-          >
-            <View style={styles.row}>
-              <AppText
-                variant="secondary"
-                color="inverseOnSurface"
-                role="status"
-                style={styles.message}
-              >
-                {snackbar.message}
-              </AppText>
-              {snackbar.action && (
-                <AppPressable feedback="fade" onPress={runAction} style={styles.action}>
-                  <AppText variant="secondaryStrong" color="inversePrimary" align="center">
-                    {snackbar.action.label}
-                  </AppText>
-                </AppPressable>
-              )}
-            </View>
-          </Snackbar>
-        </KeyboardStickyView>
+        // A new key restarts the timer, and lifts the message above a sheet that has opened since.
+        <WindowOverlay key={snackbar.id} isModal={false}>
+          {/* A prop, because react-native-web ignores "box-none" in an animated view's style. */}
+          <KeyboardStickyView pointerEvents="box-none" style={styles.overlay}>
+            <Snackbar
+              visible={snackbar.isVisible}
+              duration={snackbar.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+              onDismiss={hideSnackbar}
+              // showSnackbar announces the message; a live region would repeat it on Android.
+              accessibilityLiveRegion="none"
+              wrapperStyle={styles.wrapper}
+              contentStyle={styles.content}
+              style={styles.snackbar}
+            >
+              <View style={styles.row}>
+                <AppText
+                  variant="secondary"
+                  color="inverseOnSurface"
+                  role="status"
+                  style={styles.message}
+                >
+                  {snackbar.message}
+                </AppText>
+                {snackbar.action && (
+                  <AppPressable feedback="fade" onPress={runAction} style={styles.action}>
+                    <AppText variant="secondaryStrong" color="inversePrimary" align="center">
+                      {snackbar.action.label}
+                    </AppText>
+                  </AppPressable>
+                )}
+              </View>
+            </Snackbar>
+          </KeyboardStickyView>
+        </WindowOverlay>
       )}
     </SnackbarContext>
   );
