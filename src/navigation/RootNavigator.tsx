@@ -1,5 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
-import { useMemo, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { AppState } from "react-native";
 
 import { useTranslation } from "@/i18n";
 import { usePreferencesStore } from "@/stores/preferencesStore";
@@ -18,10 +19,18 @@ export function RootNavigator(): ReactElement {
     [theme, direction],
   );
   const isOnboardingComplete = usePreferencesStore((state) => state.isOnboardingComplete);
-  const [{ initialState, isDirectionReload }] = useState(getLaunchState);
+  const [launchState] = useState(getLaunchState);
   const [isReady, setIsReady] = useState(false);
 
-  useArticleLinks({ canNavigate: isReady && isOnboardingComplete, isDirectionReload });
+  useArticleLinks({ canNavigate: isReady && isOnboardingComplete, launchState });
+
+  // The snapshot's age counts from leaving the app, however long the user stayed on one screen.
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (status) => {
+      if (status === "background") saveNavigationState(navigationRef.getRootState());
+    });
+    return () => subscription.remove();
+  }, []);
 
   function handleReady(): void {
     // Records the running direction, so that the next launch is not mistaken for a reload.
@@ -33,7 +42,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      initialState={initialState}
+      initialState={launchState.initialState}
       onReady={handleReady}
       onStateChange={saveNavigationState}
     >

@@ -37,13 +37,13 @@ import { SpeakScreen } from "@/screens/SpeakScreen";
 import { TopicSettingsScreen } from "@/screens/TopicSettingsScreen";
 
 import type { RootStackParamList } from "./routes";
+import { renderInErrorBoundary } from "./ScreenErrorBoundary";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-// "contained" keeps the route inside the app's root view, below the snackbar and dialogs.
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "containedTransparentModal",
+  presentation: "transparentModal",
   animation: "fade",
 };
 
@@ -56,6 +56,7 @@ export function RootStack({ isOnboardingComplete }: RootStackProps): ReactElemen
 
   return (
     <Stack.Navigator
+      screenLayout={renderInErrorBoundary}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
     >
       {isOnboardingComplete ? (

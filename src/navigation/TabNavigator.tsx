@@ -13,6 +13,7 @@ import { SettingsScreen } from "@/screens/SettingsScreen";
 import { sizes, type ColorName, type IconName } from "@/theme";
 
 import type { TabParamList } from "./routes";
+import { renderInErrorBoundary } from "./ScreenErrorBoundary";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -51,6 +52,7 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      screenLayout={renderInErrorBoundary}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: "below-icon",

@@ -14,6 +14,8 @@ interface NavigationStoreState {
   snapshot: NavigationSnapshot | null;
   /** The short code of an article link that has not been opened yet. */
   pendingShortCode: string | null;
+  /** The URL that the system reported at the latest launch. */
+  launchUrl: string | null;
 }
 
 export interface LaunchState {
@@ -27,7 +29,7 @@ const SNAPSHOT_MAX_AGE_MS = 30 * 60 * 1000;
 
 export const useNavigationStore = createPersistedStore<NavigationStoreState>(
   { name: "navigation" },
-  () => ({ snapshot: null, pendingShortCode: null }),
+  () => ({ snapshot: null, pendingShortCode: null, launchUrl: null }),
 );
 
 export function saveNavigationState(state: InitialState | undefined): void {

@@ -1,11 +1,11 @@
 import { act, waitFor } from "@testing-library/react-native";
 import { getCurrentRouteName, renderApp, renderScreen } from "@test/support";
 import * as Linking from "expo-linking";
-
-import { usePreferencesStore } from "@/stores/preferencesStore";
+import { AppState } from "react-native";
 
 import { parseArticleLink } from "@/navigation/articleLinks";
 import { navigationRef } from "@/navigation/navigationRef";
+import { usePreferencesStore } from "@/stores/preferencesStore";
 
 const ARTICLE_URL = "asimon://a/k3Tq9xWb";
 const LINK_ROUTES = [{ name: "Tabs" }, { name: "ArticleLink", params: { shortCode: "k3Tq9xWb" } }];
@@ -71,6 +71,24 @@ describe("article links", () => {
     await waitFor(() => expect(getStackRoutes()).toMatchObject(LINK_ROUTES));
   });
 
+  it("does not open a repeated launch link over a restored screen", async () => {
+    setLaunchUrl(ARTICLE_URL);
+    const app = await renderScreen("Rules", undefined);
+
+    await app.restart();
+
+    expect(getCurrentRouteName()).toBe("Rules");
+  });
+
+  it("opens a new launch link over a restored screen", async () => {
+    const app = await renderScreen("Rules", undefined);
+    setLaunchUrl(ARTICLE_URL);
+
+    await app.restart();
+
+    await waitFor(() => expect(getCurrentRouteName()).toBe("ArticleLink"));
+  });
+
   it("does not open the launch link again after a direction reload", async () => {
     const app = await renderScreen("LanguageSettings", undefined);
     setLaunchUrl(ARTICLE_URL);
@@ -98,5 +116,18 @@ describe("state restoration", () => {
     dateSpy.mockRestore();
 
     expect(getCurrentRouteName()).toBe("Feed");
+  });
+
+  it("resumes a screen that was open for over 30 minutes before the app was left", async () => {
+    jest.mocked(AppState.addEventListener).mockClear();
+    const app = await renderScreen("Rules", undefined);
+    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * 60 * 1000);
+    const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+    await act(async () => subscriptions.forEach(([, listener]) => listener("background")));
+
+    await app.restart();
+    dateSpy.mockRestore();
+
+    expect(getCurrentRouteName()).toBe("Rules");
   });
 });

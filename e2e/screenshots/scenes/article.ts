@@ -47,6 +47,18 @@ export const scenes: Scenes = {
     await capture("article-unavailable");
   },
 
+  async renderError({ server, openApp, capture, t }) {
+    const { id } = await createTestArticle(server);
+    const app = await openApp({ route: getArticleRoute(id), isOffline: true });
+    await app.page.route(`**/articles/${id}?*`, async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({ response, json: { ...(await response.json()), sections: null } });
+    });
+    await app.goOnline();
+    await app.page.getByText(t("common.crashTitle")).waitFor();
+    await capture("article-render-error");
+  },
+
   async requestStates({ captureRequestStates }) {
     await captureRequestStates("article", "/articles/*", { route: getArticleRoute(randomUUID()) });
   },

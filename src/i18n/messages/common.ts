@@ -34,6 +34,8 @@ export const common = defineMessages({
     offlineTitle: "You're offline",
     offlineMessage: "This will load as soon as you're back online.",
     errorTitle: "That didn't load",
+    crashTitle: "This screen ran into a problem",
+    crashMessage: "Your drafts and your journal are safe.",
     charactersNeeded: { one: "Add 1 more character", other: "Add {{count}} more characters" },
     charactersOver: { one: "1 character too many", other: "{{count}} characters too many" },
   },
@@ -70,6 +72,8 @@ export const common = defineMessages({
     offlineTitle: "אין חיבור לאינטרנט",
     offlineMessage: "התוכן ייטען ברגע שהחיבור יחזור.",
     errorTitle: "הטעינה לא הצליחה",
+    crashTitle: "משהו השתבש במסך הזה",
+    crashMessage: "הטיוטות והיומן שלך שמורים.",
     charactersNeeded: {
       one: "עוד תו אחד לפחות",
       two: "עוד שני תווים לפחות",
