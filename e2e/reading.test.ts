@@ -2,7 +2,12 @@ import type { Locator } from "@playwright/test";
 
 import { createTranslator } from "../server/src/integrations/translation/translator.ts";
 import { createTestDraft, publishTestDraft } from "../server/test/support/drafts.ts";
-import { createTestArticle, createTestUser } from "../server/test/support/factories.ts";
+import {
+  createTestArticle,
+  createTestInsight,
+  createTestUser,
+} from "../server/test/support/factories.ts";
+import { createTranslator as createUiTranslator } from "./support/appModules.ts";
 import { getCard, getFrenchArticle } from "./support/feed.ts";
 import { expect, test } from "./support/fixtures.ts";
 
@@ -48,11 +53,23 @@ test.describe("with Apertium", () => {
   });
 });
 
-test("mirrors the layout in Hebrew, but not an English article", async ({ server, openApp }) => {
+test("mirrors the layout after a switch to Hebrew, but not an English article", async ({
+  server,
+  openApp,
+}) => {
   const article = await createTestArticle(server);
-  const route = { name: "Article", params: { articleId: article.id } } as const;
+  const user = await createTestUser(server);
+  await createTestInsight(server, { article, user });
+  const app = await openApp({ user, route: { name: "Settings" } });
+  const { page } = app;
+  const { t } = createUiTranslator("he");
 
-  const { page, t } = await openApp({ language: "he", route });
+  await page.getByRole("button", { name: app.t("common.language") }).tap();
+  await page.getByRole("radio", { name: t("common.languageNames.he") }).tap();
+  await expect(page.locator("html")).toHaveAttribute("dir", "rtl");
+  await page.getByRole("button", { name: t("common.back") }).tap();
+  await page.getByRole("tab", { name: t("common.tabs.journal") }).tap();
+  await page.getByRole("button", { name: article.title }).tap();
 
   await expect(page.getByRole("heading", { name: article.title })).toHaveCSS("direction", "ltr");
   await expect(page.getByText(article.takeaway)).toHaveCSS("direction", "ltr");

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 
 import { queryClient } from "@/api";
+import { navigationRef } from "@/navigation";
 import {
   createFakeBackend,
   getCurrentRouteName,
@@ -154,6 +156,49 @@ describe("the author's view", () => {
 
     expect(screen.getByText(/advertising/i)).toBeOnTheScreen();
   });
+});
+
+describe("the focusInsight parameter", () => {
+  async function requestInsightFocus() {
+    const params = { articleId: health.id, focusInsight: true };
+    await act(async () => navigationRef.navigate("Article", params));
+  }
+
+  async function openLaidOutArticle() {
+    await openArticle(health, { user: member });
+    fireEvent(screen.getByTestId("article-scroll-view"), "contentSizeChange", 390, 2000);
+  }
+
+  const { focus } = TextInput.prototype;
+  beforeEach(() => jest.mocked(focus).mockClear());
+
+  it("leaves the insight box unfocused when it is absent", async () => {
+    await openLaidOutArticle();
+
+    expect(focus).not.toHaveBeenCalled();
+  });
+
+  it("focuses the insight box on each navigation", async () => {
+    await openLaidOutArticle();
+
+    await requestInsightFocus();
+    await requestInsightFocus();
+
+    expect(focus).toHaveBeenCalledTimes(2);
+  });
+});
+
+it("opens the writer's profile once on a double tap", async () => {
+  await openArticle(health);
+  const byline = screen.getByText(writer.displayName);
+
+  await act(async () => {
+    fireEvent.press(byline);
+    fireEvent.press(byline);
+  });
+
+  const routeNames = navigationRef.getRootState().routes.map(({ name }) => name);
+  expect(routeNames).toEqual(["Tabs", "Article", "Profile"]);
 });
 
 it("shares the article's link from the menu", async () => {

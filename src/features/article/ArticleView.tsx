@@ -80,7 +80,7 @@ export function ArticleView({ article }: ArticleViewProps): ReactElement {
       <ArticleContent
         article={displayedArticle}
         isPrivate={article.status !== "published"}
-        onAuthorPress={() => navigation.push("Profile", { userId: author.id })}
+        onAuthorPress={() => navigation.navigate("Profile", { userId: author.id })}
         bylineAction={bylineAction}
         notice={
           translation && (

@@ -21,7 +21,7 @@ export function TranslationToggle({
     <View style={styles.bar}>
       <View style={styles.badge}>
         <AppIcon name="translate" size={18} color="onSurfaceVariant" />
-        <AppText variant="secondary" color="onSurfaceVariant" aria-live="polite">
+        <AppText variant="secondary" color="onSurfaceVariant">
           {t(isTranslated ? "article.translated" : "article.original")}
         </AppText>
       </View>

@@ -25,7 +25,7 @@ export function ArticleRow({ card }: ArticleRowProps): ReactElement {
   return (
     <AppPressable
       feedback="fade"
-      onPress={() => navigation.push("Article", { articleId: card.id })}
+      onPress={() => navigation.navigate("Article", { articleId: card.id })}
       style={styles.row}
     >
       <View style={styles.text}>

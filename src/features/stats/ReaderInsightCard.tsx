@@ -25,7 +25,7 @@ export function ReaderInsightCard({ insight }: ReaderInsightCardProps): ReactEle
       <View style={styles.header}>
         <AppPressable
           feedback="fade"
-          onPress={() => navigation.push("Profile", { userId: author.id })}
+          onPress={() => navigation.navigate("Profile", { userId: author.id })}
           style={styles.author}
         >
           <Avatar name={author.displayName} size={28} />
