@@ -35,8 +35,7 @@ export const onboarding = defineMessages({
     },
     rulesLink: "כללי הקהילה",
     underageTitle: "נתראה בגיל 16",
-    underageMessage:
-      "תודה על הכנות. אסימון עוד לא פתוח בפניך, אבל הרעיונות יחכו לך. העיקר שהסקרנות תישאר.",
+    underageMessage: "תודה על הכנות. עוד קצת מוקדם להצטרף לאסימון, אבל הרעיונות יחכו לך.",
     topicsTitle: "מה מסקרן אותך?",
     topicsMessage: "יש לבחור לפחות נושא אחד. תמיד אפשר לשנות.",
     start: "מתחילים לקרוא",
