@@ -26,6 +26,8 @@ function createMetroCommand(usesFakeApi: boolean): ConcurrentlyCommandInput {
     env: {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
+      // Otherwise Expo downloads the DevTools desktop shell on start, even with EXPO_OFFLINE.
+      EXPO_UNSTABLE_HEADLESS: "1",
       EXPO_PUBLIC_FAKE_API: usesFakeApi ? "1" : "",
     },
   };
