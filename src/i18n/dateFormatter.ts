@@ -9,6 +9,7 @@ import { useMemo } from "react";
 
 import { useTranslation } from "./I18nProvider";
 import type { Translator } from "./translator";
+import { useCurrentMinute } from "./useCurrentMinute";
 
 /** Each function takes an ISO 8601 timestamp, a local "YYYY-MM-DD" date or a "YYYY-MM" month. */
 export interface DateFormatter {
@@ -75,7 +76,9 @@ export function createDateFormatter(
   };
 }
 
+/** Renders the caller again each minute, so that "now" and "Today" do not go stale. */
 export function useDateFormatter(): DateFormatter {
   const translator = useTranslation();
+  useCurrentMinute();
   return useMemo(() => createDateFormatter(translator), [translator]);
 }
