@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 
 import { getServices } from "@/platform";
+import { clearPhotoCache } from "@/platform/photoCache";
 import { resetAccountStores } from "@/stores/accountStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { useSessionStore, type CurrentUser } from "@/stores/sessionStore";
@@ -37,6 +38,7 @@ export async function clearAccountData(): Promise<void> {
     tokenStorage.deleteToken(),
     fileStorage.deleteAllFiles(),
     deletePersistedQueries(),
+    clearPhotoCache(),
   ]);
   queryClient.getMutationCache().clear();
   queryClient.removeQueries({ type: "inactive" });

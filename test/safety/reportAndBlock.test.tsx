@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import {
   createFakeBackend,
@@ -101,6 +102,17 @@ describe("blocking", () => {
     await pressButton("Block");
 
     await waitFor(async () => expect(await getStoredCache()).not.toContain(writer.id));
+  });
+
+  it("deletes the downloaded photos", async () => {
+    const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
+    await openArticle();
+
+    await selectMenuItem("Block Maya Stern");
+    await pressButton("Block");
+
+    await screen.findByText("You blocked Maya Stern");
+    expect(clearDiskCache).toHaveBeenCalled();
   });
 
   it("hides an insight without waiting for the refetch", async () => {

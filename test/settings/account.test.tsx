@@ -1,17 +1,15 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
+import { expireSession } from "@/api/session";
 import { getInsightDraft, setInsightDraft } from "@/features/insight/insightDraftStore";
 import { useSessionStore } from "@/stores/sessionStore";
-import { getCurrentRouteName, renderScreen, SAMPLE_USERS } from "@test/support";
+import { getCurrentRouteName, pressButton, renderScreen, SAMPLE_USERS } from "@test/support";
 
 const user = SAMPLE_USERS.member;
 
 function openSettings(options) {
   return renderScreen("Tabs", { screen: "Settings" }, options);
-}
-
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole("button", { name })));
 }
 
 function isSignedIn() {
@@ -77,6 +75,28 @@ describe("sign-out", () => {
     await pressButton("Sign out");
 
     await waitFor(() => expect(isSignedIn()).toBe(false));
+  });
+
+  it("deletes the downloaded photos", async () => {
+    const clearDiskCache = jest.spyOn(Image, "clearDiskCache");
+    await openSettings({ user });
+
+    await pressButton("Sign out");
+    await pressButton("Sign out");
+
+    await screen.findByText("You're signed out.");
+    expect(clearDiskCache).toHaveBeenCalled();
+  });
+
+  it("clears the data of an account whose session has expired", async () => {
+    await openSettings({ user });
+    await act(() => expireSession(useSessionStore.getState().token));
+
+    await pressButton("Sign out");
+    await pressButton("Sign out");
+
+    await screen.findByText("You're signed out.");
+    expect(useSessionStore.getState().accountId).toBeNull();
   });
 
   it("warns about unsent writing, and keeps it on cancel", async () => {

@@ -3,6 +3,7 @@ import type { Query } from "@tanstack/react-query";
 
 import { queryClient, type Schemas } from "@/api";
 import { navigationRef } from "@/navigation/navigationRef";
+import { clearPhotoCache } from "@/platform/photoCache";
 
 // These can hold a writer's article titles and discussions without holding the writer's id.
 const ALWAYS_RESET_QUERY_KINDS: unknown[] = ["discussion", "journal", "notifications"];
@@ -28,9 +29,10 @@ function closeUserScreens(userId: string): void {
   navigationRef.resetRoot({ ...state, routes, index: routes.length - 1 });
 }
 
-/** Drops the user's content from every screen and from the persisted cache. */
+/** Drops the user's content from every screen, the persisted queries and the photo cache. */
 export function hideBlockedUser(userId: string): void {
   closeUserScreens(userId);
+  void clearPhotoCache();
   void queryClient.resetQueries({ predicate: (query) => canContainUser(query, userId) });
   // The other queries keep their data until it is refetched, since only their counts can change.
   void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
