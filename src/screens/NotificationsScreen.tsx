@@ -10,14 +10,20 @@ import {
   ScreenHeader,
 } from "@/components/shared";
 import { NotificationRow } from "@/features/notifications/NotificationRow";
-import { useMarkAsRead, useNotificationsQuery } from "@/features/notifications/queries";
+import {
+  useMarkAsRead,
+  useNotificationsQuery,
+  useRefetchAfterDecision,
+} from "@/features/notifications/queries";
 import { AvatarRowsSkeleton } from "@/features/safety/AvatarRowsSkeleton";
 import { useTranslation } from "@/i18n";
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useNotificationsQuery();
-  useMarkAsRead(query.data?.pages[0]?.items[0]);
+  const newestItems = query.data?.pages[0]?.items ?? [];
+  useMarkAsRead(newestItems[0]);
+  useRefetchAfterDecision(newestItems);
 
   return (
     <Screen header={<ScreenHeader title={t("notifications.title")} />}>

@@ -1,6 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { createFakeBackend, pressButton, renderScreen, SAMPLE_USERS } from "@test/support";
+import { expireSession } from "@/api/session";
+import { useSessionStore } from "@/stores/sessionStore";
+import {
+  createFakeBackend,
+  getCurrentRouteName,
+  pressButton,
+  renderScreen,
+  SAMPLE_USERS,
+} from "@test/support";
 
 import { createInsight, getInsights } from "../../dev/fake/insights";
 import { getAppeals } from "../../dev/fake/targets";
@@ -54,6 +62,20 @@ describe("the review queue", () => {
 
     expect(await screen.findByText("An edited sentence.")).toBeOnTheScreen();
     expect(insight.status).toBe("flagged");
+  });
+
+  it("does not reopen when a decision finishes after the moderator has left", async () => {
+    const { backend } = await openQueue();
+    let releaseResponse;
+    const until = new Promise((resolve) => (releaseResponse = resolve));
+    backend.api.setFault("POST /moderation/decisions", { type: "delay", until });
+    await pressButton("Approve");
+    await pressButton("Back");
+
+    releaseResponse();
+
+    await screen.findByText("Approved");
+    expect(getCurrentRouteName()).toBe("Feed");
   });
 
   it("shows a member the server's refusal", async () => {
@@ -111,6 +133,15 @@ describe("an appeal", () => {
 
     await screen.findByText(/went wrong on our side/);
     expect(screen.getByDisplayValue("It was only a tip.")).toBeOnTheScreen();
+  });
+
+  it("opens sign-in when the session has expired", async () => {
+    await fillAppeal();
+    await act(() => expireSession(useSessionStore.getState().token));
+
+    await pressButton("Send appeal");
+
+    await waitFor(() => expect(getCurrentRouteName()).toBe("SignIn"));
   });
 
   it("shows the stored appeal when a retry follows a lost response", async () => {

@@ -66,7 +66,8 @@ export function useDecisionMutation(): UseMutationResult<unknown, Error, Schemas
     mutationFn: (body) => callApi((api) => api.POST("/moderation/decisions", { body })),
     onSuccess: (_result, { action }) => {
       showSnackbar(t(`moderation.results.${action}`));
-      navigation.popTo("ModerationQueue");
+      // The moderator can leave the screen before the response arrives.
+      if (navigation.isFocused()) navigation.popTo("ModerationQueue");
       // Returned, so that a card stays busy until it leaves the queue.
       return queryClient.invalidateQueries({ queryKey: ["moderation", "queue"] });
     },

@@ -13,6 +13,8 @@ import { useIsSignedIn } from "@/stores/sessionStore";
 
 const UNREAD_KEY = ["unreadNotifications"];
 const UNREAD_POLL_INTERVAL_MS = 60_000;
+// A decision changes the member's account, or the status of an item that these queries hold.
+const MODERATED_QUERY_KINDS = ["me", "article", "discussion", "journal", "ownArticles", "profile"];
 
 persistQueries("notifications", { maxQueryCount: 1, trimData: keepFirstPages(1) });
 
@@ -57,4 +59,17 @@ export function useMarkAsRead(newest: Schemas["Notification"] | undefined): void
   useEffect(() => {
     if (unreadTime) mutate(unreadTime);
   }, [unreadTime, mutate]);
+}
+
+/** Refetches what a new moderation decision has changed, so that no screen contradicts it. */
+export function useRefetchAfterDecision(notifications: Schemas["Notification"][]): void {
+  const decisionId = notifications.find(
+    ({ kind, isUnread }) => kind === "moderation" && isUnread,
+  )?.id;
+
+  useEffect(() => {
+    if (!decisionId) return;
+    for (const kind of MODERATED_QUERY_KINDS)
+      void queryClient.invalidateQueries({ queryKey: [kind] });
+  }, [decisionId]);
 }

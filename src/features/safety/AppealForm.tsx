@@ -11,6 +11,7 @@ import {
   useDiscardConfirmation,
 } from "@/components/shared";
 import { TEXT_LIMITS } from "@/constants";
+import { useRequireSignIn } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 import { isLengthValid } from "@/utils/text";
@@ -28,11 +29,14 @@ export function AppealForm({ target, removal }: AppealFormProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const showSnackbar = useSnackbar();
+  const requireSignIn = useRequireSignIn();
   const [text, setText] = useState("");
   const appeal = useAppealMutation(target);
   useDiscardConfirmation(text.trim() !== "");
 
   async function sendAppeal(): Promise<void> {
+    // The session can expire while the form is open.
+    if (!requireSignIn()) return;
     try {
       await appeal.mutateAsync(text);
       showSnackbar(t("safety.appeal.sent"));

@@ -1,8 +1,8 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { Schemas } from "@/api";
-import { AppButton, AppText } from "@/components/primitives";
+import { AppButton, AppText, useAnnouncement } from "@/components/primitives";
 import { Avatar, Card, Sheet } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
@@ -18,8 +18,7 @@ export function ReportConfirmation({ author, onClose }: ReportConfirmationProps)
   const { t } = useTranslation();
   const blockUser = useBlockUser();
   const title = t("safety.report.sentTitle");
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   function closeAndBlock(): void {
     onClose();

@@ -5,6 +5,7 @@ import { callApi, useErrorMessage, type Schemas } from "@/api";
 import { AppButton, AppTextInput } from "@/components/primitives";
 import { Notice, Sheet, useDiscardConfirmation } from "@/components/shared";
 import { TEXT_LIMITS, type RuleId } from "@/constants";
+import { useRequireSignIn } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
 import { isLengthValid } from "@/utils/text";
 
@@ -20,6 +21,7 @@ interface ReportFormProps {
 export function ReportForm({ target, onSent, onClose }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const requireSignIn = useRequireSignIn();
   const [ruleId, setRuleId] = useState<RuleId | null>(null);
   const [note, setNote] = useState("");
   const report = useMutation({
@@ -27,6 +29,11 @@ export function ReportForm({ target, onSent, onClose }: ReportFormProps): ReactE
     onSuccess: onSent,
   });
   useDiscardConfirmation(note.trim() !== "");
+
+  function sendReport(): void {
+    // The session can expire while the form is open.
+    if (ruleId && requireSignIn()) report.mutate({ ...target, ruleId, note });
+  }
 
   return (
     <Sheet
@@ -50,7 +57,7 @@ export function ReportForm({ target, onSent, onClose }: ReportFormProps): ReactE
             label={t("safety.report.send")}
             disabled={!ruleId || !isLengthValid(note, TEXT_LIMITS.reportNote, "paragraphs")}
             loading={report.isPending}
-            onPress={() => ruleId && report.mutate({ ...target, ruleId, note })}
+            onPress={sendReport}
           />
         </>
       }

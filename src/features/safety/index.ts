@@ -1,2 +1,3 @@
 export { RemovalNotice } from "./RemovalNotice";
+export { SuspensionNotice } from "./SuspensionNotice";
 export { useSafetyMenuItems } from "./useSafetyMenuItems";

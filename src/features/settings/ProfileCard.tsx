@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Avatar, ListGroup, ListRow } from "@/components/shared";
-import { RemovalNotice } from "@/features/safety";
+import { SuspensionNotice } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
 import type { CurrentUser } from "@/stores/sessionStore";
@@ -17,9 +17,7 @@ export function ProfileCard({ user }: ProfileCardProps): ReactElement {
 
   return (
     <>
-      {suspensionRuleId && (
-        <RemovalNotice targetType="user" targetId={id} ruleId={suspensionRuleId} />
-      )}
+      <SuspensionNotice />
       <ListGroup>
         {displayName === null ? (
           <ListRow icon="account-outline" title={email} />
