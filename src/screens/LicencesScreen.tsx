@@ -7,7 +7,7 @@ import { CREDITS } from "@/features/settings/credits";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
-const GROUP_IDS = ["fonts", "dataSets", "libraries"] as const;
+const GROUP_IDS = ["fonts", "languageNames", "dataSets", "libraries"] as const;
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();

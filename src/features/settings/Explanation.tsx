@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { AppIcon, AppText } from "@/components/primitives";
-import { createStyles, radii, spacing, type IconName } from "@/theme";
+import { AppText } from "@/components/primitives";
+import { IconCircle } from "@/features/safety/IconCircle";
+import { spacing, useAppTheme, type IconName } from "@/theme";
 
 interface ExplanationProps {
   icon: IconName;
@@ -18,13 +19,15 @@ export function Explanation({
   message,
   isDestructive = false,
 }: ExplanationProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
 
   return (
     <View style={styles.row}>
-      <View style={[styles.tile, isDestructive && styles.destructiveTile]}>
-        <AppIcon name={icon} size={20} color={isDestructive ? "error" : "primary"} />
-      </View>
+      {isDestructive ? (
+        <IconCircle icon={icon} color={colors.error} backgroundColor={colors.errorContainer} />
+      ) : (
+        <IconCircle icon={icon} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" role="heading">
           {title}
@@ -37,16 +40,7 @@ export function Explanation({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, paddingTop: spacing.xs },
-  tile: {
-    width: 40,
-    height: 40,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.small,
-    backgroundColor: colors.primaryContainer,
-  },
-  destructiveTile: { backgroundColor: colors.errorContainer },
   text: { flex: 1, gap: spacing.xxs },
-}));
+});

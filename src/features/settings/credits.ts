@@ -1,4 +1,5 @@
 import licences from "./generated/licences.json";
+import { UNICODE_LICENCE } from "./unicodeLicence";
 
 export interface Credit {
   name: string;
@@ -11,6 +12,13 @@ const ICON_FONT: Credit = {
   name: "Material Design Icons",
   licence: "Apache-2.0",
   notice: "Pictogrammers. pictogrammers.com",
+};
+
+// The source of the Hebrew language names in features/composer/languages.
+const LANGUAGE_NAMES: Credit = {
+  name: "Unicode CLDR",
+  licence: "Unicode-3.0",
+  notice: UNICODE_LICENCE,
 };
 
 // The public sources that the content check credits in server/weights/README.md.
@@ -88,6 +96,7 @@ const DATA_SETS: Credit[] = [
 
 export const CREDITS = {
   fonts: [...licences.fonts, ICON_FONT],
+  languageNames: [LANGUAGE_NAMES],
   dataSets: DATA_SETS,
   libraries: licences.libraries,
 } satisfies Record<string, Credit[]>;

@@ -80,7 +80,7 @@ export const moderation = defineMessages({
       reply: "בדיקת תגובה",
       user: "בדיקת פרופיל",
     },
-    needsLook: "דורש מבט",
+    needsLook: "נדרשת בדיקה",
     deletedByAuthor: "התוכן נמחק",
     reportBadge: {
       one: "{{rule}}",

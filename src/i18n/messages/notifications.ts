@@ -5,7 +5,7 @@ export const notifications = defineMessages({
     title: "Notifications",
     titleWithUnread: "Notifications, some unread",
     unread: "Unread",
-    emptyTitle: "Nothing new yet",
+    emptyTitle: "No notifications yet",
     emptyMessage:
       "Replies to your insights and new ideas from writers you follow will show up here.",
     reply: "**{{name}}** replied to your insight",
@@ -43,9 +43,9 @@ export const notifications = defineMessages({
   },
   he: {
     title: "התראות",
-    titleWithUnread: "התראות, יש חדשות",
+    titleWithUnread: "התראות, חלקן לא נקראו",
     unread: "לא נקראה",
-    emptyTitle: "עוד אין חדש",
+    emptyTitle: "עוד אין התראות",
     emptyMessage: "כאן יופיעו תגובות לתובנות שלך ורעיונות חדשים של מי שבמעקב שלך.",
     reply: "תגובה לתובנה שלך מאת **{{name}}**",
     article: "רעיון חדש מאת **{{name}}**",

@@ -7,37 +7,37 @@ export const privacy = defineMessages({
     tracking: {
       title: "No ads, no tracking",
       message:
-        "The app talks only to Asimon's server, and to Google if you sign in with Google. There are no third-party analytics, and our logs don't say who you are or what you read.",
+        "The app talks only to Asimon's server, and to Google if you sign in with Google. There are no third-party analytics, and our logs don't say who you are or what you read. To limit abuse, we count requests under a scrambled form of your IP or email address.",
     },
     account: {
       title: "Your account",
       message:
-        "We keep your email address, name, bio, settings, follows and blocks, and your Google account's ID if you use it. Others see your name, bio and follower count, never your email.",
+        "Accounts are for ages 16 and up. We keep your email address, name, bio, settings, follows and blocks, and your Google account's ID if you use it. We email you only sign-in codes, through a mail provider. Others see your name, bio and follower count, never your email.",
     },
     reading: {
       title: "What you read",
       message:
-        "We record which articles you saw, opened and finished, to arrange your feed and help good articles reach more readers. Without an account, this is tied to a random ID. Writers see only totals.",
+        "We record which articles you saw, opened and finished, to arrange your feed and help good articles reach more readers. This is tied to your account, or to a random ID that joins your account when you create one. Writers see only totals.",
     },
     writing: {
       title: "What you write",
       message:
-        "Published articles are public. Your insights and replies appear with your name to the article's writer and to the people in its discussion. Your journal and drafts are shown only to you.",
+        "Published articles are public, and may be machine-translated. Your insights and replies appear with your name to the article's writer and to the people in its discussion. Your journal and drafts are shown only to you.",
     },
     checks: {
       title: "Checks and reports",
       message:
-        "Our server checks what you post against the content rules, and our team reads what is flagged or reported. A report keeps a copy of the text. Nobody is told who reported or blocked them.",
+        "Our server checks your posts, articles, name and bio against the community rules, and our team reads what is flagged, reported or appealed. Reports and decisions keep a copy of the text, even if you edit or delete it. Nobody is told who reported or blocked them.",
     },
     media: {
       title: "Recordings and photos",
       message:
-        "The microphone is on only while you speak an article, and the server deletes the recording once it is transcribed. Location and camera details are removed from photos.",
+        "The microphone is on only while you speak an article, and the server deletes the recording as soon as it has been processed. Location and camera details are removed from photos.",
     },
     device: {
       title: "On this phone",
       message:
-        "Recent articles, your journal and unsent writing are stored here so that they work offline. Signing out clears them.",
+        "Recent articles, photos, discussions and notifications, your journal and unsent writing are stored here so that they work offline. Signing out clears them.",
     },
     control: {
       title: "It stays yours",
@@ -51,37 +51,37 @@ export const privacy = defineMessages({
     tracking: {
       title: "בלי פרסומות, בלי מעקב",
       message:
-        "האפליקציה פונה רק לשרת של אסימון, ולגוגל אם בחרת להיכנס עם גוגל. אין בה כלי ניתוח של צד שלישי, ויומני השרת לא מתעדים את זהותך או את מה שקראת.",
+        "האפליקציה פונה רק לשרת של אסימון, ול־Google אם בחרת להיכנס דרכה. אין בה כלי ניתוח של צד שלישי, ויומני השרת לא מתעדים את זהותך או את מה שקראת. כדי למנוע שימוש לרעה, אנחנו סופרים בקשות לפי גרסה מעורבלת של כתובת ה־IP או האימייל.",
     },
     account: {
       title: "החשבון שלך",
       message:
-        "אנחנו שומרים את כתובת האימייל, השם, התיאור, ההגדרות, המעקבים והחסימות שלך, ואת מזהה חשבון גוגל אם השתמשת בו. אחרים רואים את השם, התיאור ומספר העוקבים, ולעולם לא את האימייל.",
+        "אפשר לפתוח חשבון מגיל 16. אנחנו שומרים את כתובת האימייל, השם, התיאור, ההגדרות, המעקבים והחסימות שלך, ואת מזהה חשבון Google אם השתמשת בו. לאימייל נשלחים רק קודי כניסה, דרך ספק דואר. אחרים רואים את השם, התיאור ומספר העוקבים, ולעולם לא את האימייל.",
     },
     reading: {
       title: "מה שקראת",
       message:
-        "אנחנו רושמים אילו מאמרים ראית, פתחת וסיימת, כדי לסדר את הפיד שלך ולעזור למאמרים טובים להגיע לקהל רחב יותר. בלי חשבון, המידע משויך למזהה אקראי. מי שכתבו את המאמר רואים רק סיכומים.",
+        "אנחנו רושמים אילו מאמרים ראית, פתחת וסיימת, כדי לסדר את הפיד שלך ולעזור למאמרים טובים להגיע לקהל רחב יותר. המידע משויך לחשבון שלך, או למזהה אקראי שמצטרף לחשבון עם פתיחתו. מי שכתבו את המאמר רואים רק מספרים כוללים.",
     },
     writing: {
       title: "מה שכתבת",
       message:
-        "מאמרים שפורסמו גלויים לכולם. התובנות והתגובות שלך מוצגות עם שמך למי שכתבו את המאמר ולמי שמשתתפים בדיון עליו. היומן והטיוטות מוצגים רק לך.",
+        "מאמרים שפורסמו גלויים לכולם, ועשויים להיות מתורגמים אוטומטית. התובנות והתגובות שלך מוצגות עם שמך למי שכתבו את המאמר ולמי שמשתתפים בדיון עליו. היומן והטיוטות מוצגים רק לך.",
     },
     checks: {
       title: "בדיקות ודיווחים",
       message:
-        "השרת שלנו בודק כל פרסום לפי כללי התוכן, והצוות קורא את מה שסומן או דווח. דיווח שומר עותק של הטקסט. איננו מגלים מי דיווחו או חסמו.",
+        "השרת בודק כל פרסום, וגם את השם והתיאור, לפי כללי הקהילה. הצוות קורא את מה שסומן, דווח או הגיע לערעור. דיווחים והחלטות שומרים עותק של הטקסט, גם אחרי עריכה או מחיקה שלו. איננו מגלים מי דיווחו או חסמו.",
     },
     media: {
       title: "הקלטות ותמונות",
       message:
-        "המיקרופון פועל רק בזמן הקלטת מאמר, והשרת מוחק את ההקלטה מיד אחרי התמלול. פרטי המיקום והמצלמה מוסרים מהתמונות.",
+        "המיקרופון פועל רק בזמן הקלטת מאמר, והשרת מוחק את ההקלטה מיד בסיום העיבוד. פרטי המיקום והמצלמה מוסרים מהתמונות.",
     },
     device: {
       title: "בטלפון הזה",
       message:
-        "מאמרים אחרונים, היומן וטקסט שעוד לא נשלח נשמרים כאן, כדי שיהיו זמינים גם בלי חיבור. יציאה מהחשבון מוחקת אותם.",
+        "מאמרים, תמונות, דיונים והתראות מהזמן האחרון, היומן וטקסט שעוד לא נשלח נשמרים כאן, כדי שיהיו זמינים גם בלי חיבור. יציאה מהחשבון מוחקת אותם.",
     },
     control: {
       title: "הכול נשאר שלך",

@@ -89,7 +89,7 @@ export const safety = defineMessages({
       subtitle:
         "Hard subjects are welcome: war, disease, drugs, sex in biology. Harming people is not.",
       notAllowed: "Not allowed",
-      howItWorks: "How we keep to them",
+      howItWorks: "How we enforce them",
       steps: {
         check: {
           title: "An automatic check",
@@ -121,7 +121,7 @@ export const safety = defineMessages({
       action: "חסימת {{name}}",
       title: "לחסום את {{name}}?",
       message:
-        "המאמרים, התובנות והתגובות יוסתרו בשני הכיוונים, והמעקב ביניכם יבוטל. לא תישלח על כך הודעה.",
+        "המאמרים, התובנות והתגובות יוסתרו בשני הכיוונים, וכל מעקב יבוטל. לא תישלח על כך הודעה.",
       confirm: "חסימה",
       inProgress: "חוסמים את {{name}}…",
       done: "חסמת את {{name}}",
