@@ -1,10 +1,12 @@
 import { deleteSessions } from "./auth";
+import { getBlocks } from "./blocks";
 import { getDrafts } from "./drafts";
 import { getFollows } from "./follows";
 import { getInsights, getLiveInsights } from "./insights";
 import { getReplies } from "./replies";
 import { defineFakeRoute, type FakeRoute } from "./route";
 import { getArticles } from "./sampleArticles";
+import { findByTarget, getAppeals, getReports, listTargets } from "./targets";
 
 const RESTORE_PERIOD_MS = 7 * 24 * 60 * 60_000;
 
@@ -31,8 +33,18 @@ export const accountRoutes: FakeRoute[] = [
         text,
         insightId: id,
       })),
-      reports: [],
-      appeals: [],
+      reports: getReports(state)
+        .filter(({ reporterId }) => reporterId === profile.id)
+        .map(({ targetType, targetId, ruleId, note, createdAt }) => ({
+          targetType,
+          targetId,
+          ruleId,
+          note,
+          createdAt,
+        })),
+      appeals: getAppeals(state).filter(
+        (appeal) => findByTarget(listTargets(state), appeal)?.authorId === profile.id,
+      ),
     };
   }),
 
@@ -47,6 +59,7 @@ export const accountRoutes: FakeRoute[] = [
     for (const reply of getReplies(state)) {
       if (reply.userId === user.id) reply.status = "deleted";
     }
+    state.blocks = getBlocks(state).filter(({ blockerId }) => blockerId !== user.id);
     state.follows = getFollows(state).filter(
       ({ followerId, targetId }) => followerId !== user.id && targetId !== user.id,
     );

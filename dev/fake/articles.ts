@@ -5,6 +5,7 @@ import { isFollowing } from "./follows";
 import { countInsights, findViewerInsight } from "./insights";
 import { defineFakeRoute, refuse, type FakeContext, type FakeRoute } from "./route";
 import { getArticles } from "./sampleArticles";
+import { isUserHidden } from "./users";
 
 type Article = Schemas["Article"];
 
@@ -12,7 +13,10 @@ type Article = Schemas["Article"];
 export function listPublishedArticles({ state, viewer }: FakeContext): Article[] {
   return getArticles(state)
     .filter(
-      ({ status, author }) => status === "published" && !isBlocked(state, viewer?.id, author.id),
+      ({ status, author }) =>
+        status === "published" &&
+        !isUserHidden(state, author.id) &&
+        !isBlocked(state, viewer?.id, author.id),
     )
     .sort((a, b) => b.publishedAt.localeCompare(a.publishedAt));
 }

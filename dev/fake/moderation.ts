@@ -23,10 +23,14 @@ function getTarget(context: FakeContext, key: Target): FakeTarget {
   return findByTarget(listTargetsAsModerator(context), key) ?? refuse(404, "not_found");
 }
 
+function listOpenReports(state: FakeState, targetId: string): ReturnType<typeof getReports> {
+  return getReports(state).filter((report) => report.targetId === targetId && !report.isResolved);
+}
+
 function getContext(state: FakeState, target: FakeTarget): Schemas["ModerationContext"] {
   const { targetType, targetId, title, text, revision, status, parentText, removalRuleId } = target;
   const article = getArticles(state).find(({ id }) => id === target.articleId) ?? null;
-  const reports = getReports(state).filter((report) => report.targetId === targetId);
+  const reports = listOpenReports(state, targetId);
   const item = {
     targetType,
     targetId,
@@ -103,7 +107,7 @@ export const moderationRoutes: FakeRoute[] = [
     const appeal = findByTarget(getAppeals(state), target);
     if (appeal && (outcome === "upheld" || outcome === "reversed")) appeal.status = outcome;
     target.setRemovalRule(outcome === "reversed" ? null : ruleId);
-    state.reports = getReports(state).filter((report) => report.targetId !== targetId);
+    for (const report of listOpenReports(state, targetId)) report.isResolved = true;
 
     const decisions = getDecisions(state);
     decisions.unshift({

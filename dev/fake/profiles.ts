@@ -5,7 +5,7 @@ import { isBlocked } from "./blocks";
 import { getCardPage, toCard } from "./feed";
 import { getFollows, isFollowing } from "./follows";
 import { defineFakeRoute, refuse, type FakeContext, type FakeRoute } from "./route";
-import { getUsers, toAuthor } from "./users";
+import { getUsers, isUserHidden, toAuthor } from "./users";
 
 function listWriterCards(context: FakeContext, userId: string): Schemas["Card"][] {
   return listPublishedArticles(context)
@@ -17,7 +17,9 @@ export const profileRoutes: FakeRoute[] = [
   defineFakeRoute("get", "/users/{id}", (context) => {
     const { params, state, viewer } = context;
     const user = getUsers(state).find(({ id }) => id === params.id) ?? refuse(404, "not_found");
-    if (isBlocked(state, viewer?.id, user.id)) refuse(404, "not_found");
+    if (isUserHidden(state, user.id) || isBlocked(state, viewer?.id, user.id)) {
+      refuse(404, "not_found");
+    }
     return {
       ...toAuthor(user),
       bio: user.bio,

@@ -56,13 +56,15 @@ export const safetyRoutes: FakeRoute[] = [
   ),
 
   defineFakeRoute("post", "/reports", ({ body, state, requireViewer }) => {
-    requireViewer();
+    const reporterId = requireViewer().id;
     const { title, text } = findByTarget(listTargets(state), body) ?? refuse(404, "not_found");
     const createdAt = new Date().toISOString();
     getReports(state).push({
       note: "",
       ...body,
       id: createdAt,
+      reporterId,
+      isResolved: false,
       snapshot: { title, text },
       createdAt,
     });

@@ -22,7 +22,9 @@ export interface FakeTarget extends Target {
   setRemovalRule: (ruleId: Schemas["RuleId"] | null) => void;
 }
 
-export const getReports = defineCollection<Schemas["Report"] & Target>("reports");
+export const getReports = defineCollection<
+  Schemas["Report"] & Target & { reporterId: string; isResolved: boolean }
+>("reports");
 export const getAppeals = defineCollection<Schemas["Appeal"] & Target>("appeals");
 export const getDecisions = defineCollection<Schemas["Decision"] & Target & { authorId: string }>(
   "decisions",

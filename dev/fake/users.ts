@@ -1,6 +1,6 @@
 import type { Schemas } from "@/api/types";
 
-import { defineCollection } from "./state";
+import { defineCollection, type FakeState } from "./state";
 
 type User = Schemas["Me"];
 
@@ -54,4 +54,10 @@ export const getUsers = defineCollection<User>("users", Object.values(SAMPLE_USE
 
 export function toAuthor({ id, displayName }: User): Schemas["Author"] {
   return { id, displayName: displayName ?? "" };
+}
+
+/** A deleted or suspended account's profile and articles are hidden from other people. */
+export function isUserHidden(state: FakeState, userId: string): boolean {
+  const user = getUsers(state).find(({ id }) => id === userId);
+  return user !== undefined && (user.displayName === null || user.suspensionRuleId !== null);
 }
