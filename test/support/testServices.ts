@@ -27,6 +27,7 @@ export function createTestServices(backend: FakeBackend, direction: Direction = 
       shareImage: jest.fn(async () => undefined),
       shareJsonFile: jest.fn(async () => undefined),
     },
+    requestPhotoAccess: jest.fn(async () => true),
     layout: {
       getDirection: () => direction,
       setDirection: (value) => void (nextDirection = value),
