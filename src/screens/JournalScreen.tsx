@@ -1,13 +1,16 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/shared";
+import { Screen, ScrollableEmptyState } from "@/components/shared";
 import { EmptyJournal } from "@/features/journal/EmptyJournal";
 import { JournalHeader } from "@/features/journal/JournalHeader";
 import { MemberJournal } from "@/features/journal/MemberJournal";
-import { useIsSignedIn } from "@/stores/sessionStore";
+import { useSessionExpiredState } from "@/features/signIn";
+import { useIsSessionExpired, useIsSignedIn } from "@/stores/sessionStore";
 
 export function JournalScreen(): ReactElement {
   const isSignedIn = useIsSignedIn();
+  const isSessionExpired = useIsSessionExpired();
+  const sessionExpiredState = useSessionExpiredState();
 
   return isSignedIn ? (
     <Screen>
@@ -15,7 +18,7 @@ export function JournalScreen(): ReactElement {
     </Screen>
   ) : (
     <Screen header={<JournalHeader />}>
-      <EmptyJournal />
+      {isSessionExpired ? <ScrollableEmptyState {...sessionExpiredState} /> : <EmptyJournal />}
     </Screen>
   );
 }

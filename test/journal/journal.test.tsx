@@ -2,6 +2,8 @@ import { getCurrentRouteName, SAMPLE_ARTICLES, SAMPLE_USERS, signInAs } from "@t
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { signOut } from "@/api";
+import { expireSession } from "@/api/session";
+import { useSessionStore } from "@/stores/sessionStore";
 
 import {
   createJournalBackend,
@@ -14,6 +16,7 @@ import {
 const EMPTY_TITLE = "Your insights will collect here.";
 const OLD_ENTRY = { createdAt: "2020-09-04T09:00:00.000Z", localDate: "2020-09-04" };
 const RESURFACED_LABEL = "You wrote this in September 2020";
+const DISMISSAL_ROUTE = "DELETE /journal/resurfaced/{localDate}";
 
 describe("states", () => {
   it("offers a guest sign-in", async () => {
@@ -22,6 +25,15 @@ describe("states", () => {
     fireEvent.press(await screen.findByRole("button", { name: "Sign in" }));
 
     expect(getCurrentRouteName()).toBe("SignIn");
+  });
+
+  it("asks a member whose session expired to sign in again", async () => {
+    await renderJournal([{}]);
+    await screen.findByText(INSIGHT_TEXT);
+
+    await act(() => expireSession(useSessionStore.getState().token));
+
+    expect(screen.getByRole("heading", { name: "Sign in again" })).toBeOnTheScreen();
   });
 
   it("leads from an empty journal to the feed", async () => {
@@ -217,6 +229,19 @@ describe("the resurfaced insight", () => {
     expect(await screen.findByText(RESURFACED_LABEL)).toBeOnTheScreen();
   });
 
+  it("stays closed after an offline dismissal and a restart", async () => {
+    const { backend, restart } = await renderJournal([OLD_ENTRY]);
+    await screen.findByText(RESURFACED_LABEL);
+    await act(async () => backend.setOnline(false));
+    await dismissCard();
+    await restart();
+
+    await act(async () => backend.setOnline(true));
+
+    await waitFor(() => expect(backend.api.getRequests(DISMISSAL_ROUTE)).toHaveLength(1));
+    expect(screen.queryByText(RESURFACED_LABEL)).toBeNull();
+  });
+
   it("closes offline, and sends the dismissal on reconnect", async () => {
     const { backend } = await renderJournal([OLD_ENTRY]);
     await screen.findByText(RESURFACED_LABEL);
@@ -226,8 +251,6 @@ describe("the resurfaced insight", () => {
     await waitFor(() => expect(screen.queryByText(RESURFACED_LABEL)).toBeNull());
     await act(async () => backend.setOnline(true));
 
-    await waitFor(() =>
-      expect(backend.api.getRequests("DELETE /journal/resurfaced/{localDate}")).toHaveLength(1),
-    );
+    await waitFor(() => expect(backend.api.getRequests(DISMISSAL_ROUTE)).toHaveLength(1));
   });
 });

@@ -100,6 +100,14 @@ export const scenes: Scenes = {
     await capture("journal-empty");
   },
 
+  async expiredSession({ language, openApp, capture, t }) {
+    const { title, queued } = TEXTS[language];
+    const stores = { ...createQueueStores(queued, title), session: { accountId: randomUUID() } };
+    const { page } = await openApp({ route, stores });
+    await page.getByRole("heading", { name: t("signIn.email.expiredTitle") }).waitFor();
+    await capture("journal-expired-session");
+  },
+
   async requestStates({ server, language, captureRequestStates }) {
     const user = await createTestUser(server, { uiLanguage: language });
     await captureRequestStates("journal", "/journal", { user, route });

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
-import { callApi, queryClient, useErrorMessage, type Schemas } from "@/api";
-import { useSnackbar } from "@/components/shared";
+import { callApi, queryClient, type Schemas } from "@/api";
+import { createAccountStore } from "@/stores/accountStore";
 import { getLocalDate } from "@/utils/localDate";
 
 import type { JournalEntry } from "./journalRows";
@@ -16,42 +16,41 @@ interface ResurfacedEntry {
 
 const RESURFACED_KEY = ["journal", "resurfaced"];
 
-async function fetchResurfacing(signal: AbortSignal): Promise<Resurfacing> {
+const useDismissalStore = createAccountStore<{ dismissedDate: string | null }>(
+  { name: "resurfacingDismissal" },
+  () => ({ dismissedDate: null }),
+);
+
+/** Sends today's dismissal if this device has one; otherwise requests today's insight. */
+async function syncResurfacing(signal: AbortSignal): Promise<Resurfacing> {
   const localDate = getLocalDate();
-  const { entry } = await callApi(
-    (api) => api.PUT("/journal/resurfaced/{localDate}", { params: { path: { localDate } } }),
-    { signal },
-  );
+  const request = { params: { path: { localDate } } };
+  if (useDismissalStore.getState().dismissedDate === localDate) {
+    await callApi((api) => api.DELETE("/journal/resurfaced/{localDate}", request), { signal });
+    return { localDate, entry: null };
+  }
+  const { entry } = await callApi((api) => api.PUT("/journal/resurfaced/{localDate}", request), {
+    signal,
+  });
   return { localDate, entry };
+}
+
+function dismissResurfacing({ localDate }: Resurfacing): void {
+  useDismissalStore.setState({ dismissedDate: localDate });
+  void queryClient.invalidateQueries({ queryKey: RESURFACED_KEY });
 }
 
 /** Returns today's older insight, or null when there is none or it was dismissed. */
 export function useResurfacedEntry(): ResurfacedEntry | null {
-  const showSnackbar = useSnackbar();
-  const getErrorMessage = useErrorMessage();
+  const dismissedDate = useDismissalStore((state) => state.dismissedDate);
   const { data } = useQuery({
     queryKey: RESURFACED_KEY,
-    queryFn: ({ signal }) => fetchResurfacing(signal),
+    queryFn: ({ signal }) => syncResurfacing(signal),
     // The request counts the insight as shown, so it waits until the journal is on screen.
     enabled: useIsFocused(),
   });
-  const dismissal = useMutation({
-    // Offline, the card closes at once and the request waits for the connection.
-    networkMode: "online",
-    mutationFn: ({ localDate }: Resurfacing) =>
-      callApi((api) =>
-        api.DELETE("/journal/resurfaced/{localDate}", { params: { path: { localDate } } }),
-      ),
-    onMutate: async (resurfacing) => {
-      await queryClient.cancelQueries({ queryKey: RESURFACED_KEY });
-      queryClient.setQueryData(RESURFACED_KEY, { ...resurfacing, entry: null });
-    },
-    onError: (error) => {
-      showSnackbar(getErrorMessage(error));
-      void queryClient.invalidateQueries({ queryKey: RESURFACED_KEY });
-    },
-  });
 
-  if (!data?.entry || data.localDate !== getLocalDate()) return null;
-  return { entry: data.entry, dismiss: () => dismissal.mutate(data) };
+  const today = getLocalDate();
+  if (!data?.entry || data.localDate !== today || dismissedDate === today) return null;
+  return { entry: data.entry, dismiss: () => dismissResurfacing(data) };
 }

@@ -1,1 +1,2 @@
 export { useRequireSignIn } from "./useRequireSignIn";
+export { useSessionExpiredState } from "./useSessionExpiredState";
