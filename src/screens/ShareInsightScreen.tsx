@@ -3,21 +3,24 @@ import type { ReactElement } from "react";
 import { hasErrorCode } from "@/api";
 import { QueryState, Screen, ScreenHeader } from "@/components/shared";
 import { useArticleQuery } from "@/features/article/queries";
-import { findSharedInsight } from "@/features/share/sharedInsight";
+import { useJournalQuery } from "@/features/journal/queries";
+import { findInsightInArticle, findInsightInJournal } from "@/features/share/sharedInsight";
 import { SharePreview } from "@/features/share/SharePreview";
 import { ShareSkeleton } from "@/features/share/ShareSkeleton";
 import { ShareUnavailable } from "@/features/share/ShareUnavailable";
 import { useTranslation } from "@/i18n";
 import type { ScreenProps } from "@/navigation";
-import { usePreferencesStore } from "@/stores/preferencesStore";
 
 export function ShareInsightScreen({ route }: ScreenProps<"ShareInsight">): ReactElement {
   const { t } = useTranslation();
-  const translationsOn = usePreferencesStore((state) => state.translationsOn);
-  const query = useArticleQuery(route.params.articleId);
+  const { articleId, insightId } = route.params;
+  const query = useArticleQuery(articleId);
+  const journalPages = useJournalQuery().data?.pages ?? [];
   const isArticleUnavailable = hasErrorCode(query.error, "article_unavailable");
+  // Offline, the cache holds the journal but only the recently opened articles.
   const insight =
-    query.data && findSharedInsight(query.data, route.params.insightId, translationsOn);
+    (query.data && findInsightInArticle(query.data, insightId)) ??
+    (query.isPaused ? findInsightInJournal(journalPages, insightId) : null);
 
   if (insight && !isArticleUnavailable) return <SharePreview insight={insight} />;
   return (

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import type { Schemas } from "@/api";
 import { AppPressable, AppText } from "@/components/primitives";
 import { TopicDot } from "@/components/shared";
+import { getArticleTitle } from "@/features/insight/articleTitle";
 import { useTranslation } from "@/i18n";
 import { sizes, spacing } from "@/theme";
 
@@ -16,7 +17,7 @@ interface ArticleLinkProps {
 export function ArticleLink({ article }: ArticleLinkProps): ReactElement {
   const { t } = useTranslation();
   const openArticle = useOpenArticle(article.id);
-  const { title, language } = article.translation ?? article;
+  const { title, language } = getArticleTitle(article);
 
   return (
     <AppPressable

@@ -6,6 +6,7 @@ import { enqueueWrite } from "@/features/writeQueue/writeQueueStore";
 import { getLocalDate } from "@/utils/localDate";
 import { isLengthValid, normalizeLine } from "@/utils/text";
 
+import { getArticleTitle } from "./articleTitle";
 import { deleteInsightDraft, getInsightDraft } from "./insightDraftStore";
 
 export function isInsightValid(text: string): boolean {
@@ -20,7 +21,7 @@ export function submitInsightDraft(article: Schemas["Article"]): boolean {
     type: "insight",
     id: randomUUID(),
     articleId: article.id,
-    articleTitle: (article.translation ?? article).title,
+    articleTitle: getArticleTitle(article).title,
     topicId: article.topicId,
     text: normalizeLine(text),
     localDate: getLocalDate(),

@@ -12,8 +12,8 @@ export interface JournalEntry {
   localDate: string;
   status: PostStatus;
   removalRuleId?: RuleId | null;
-  /** Null when the article is hidden or deleted. */
-  article: { title: string; language?: string } | null;
+  /** Null when the article is hidden or deleted. An entry added on the device has only its title. */
+  article: { title: string; language?: string; url?: string } | null;
   queued?: QueuedInsight;
 }
 

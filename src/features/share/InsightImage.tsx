@@ -15,7 +15,7 @@ export interface SharedInsight {
   text: string;
   topicId: TopicId;
   articleTitle: string;
-  articleLanguage: string;
+  articleLanguage: string | undefined;
   url: string;
 }
 
