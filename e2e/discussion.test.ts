@@ -6,6 +6,7 @@ import {
 } from "../server/test/support/factories.ts";
 import { getReplyInput, getVisibleText, sendInsight, sendReply } from "./support/discussion.ts";
 import { expect, test } from "./support/fixtures.ts";
+import { expireSessions, signIn } from "./support/signIn.ts";
 
 const REPLY_ROUTE = "POST /insights/*/replies";
 // A 375 × 667 screen without its status bar and a 260-point keyboard.
@@ -109,6 +110,26 @@ test("stores queued replies once and in order across restarts", async ({ server,
   lostResponses.release();
 
   await expect.poll(listReplyTexts).toEqual(texts);
+});
+
+test("keeps a queued reply and a draft through an expired session", async ({ server, openApp }) => {
+  const { app, user } = await joinDiscussion({ server, openApp }, await createTestArticle(server));
+  await app.goOffline();
+  await sendReply(app, "Written on the train.");
+  await getReplyInput(app).fill("Half a thought");
+  expireSessions(server);
+
+  await app.goOnline();
+  await app.page.getByRole("heading", { name: "Sign in again" }).waitFor();
+  await app.page.getByRole("button", { name: "Sign in" }).first().tap();
+  const response = app.page.waitForResponse(
+    (response) => response.url().endsWith("/replies") && response.ok(),
+  );
+  await signIn(app, server, { email: user.email });
+
+  expect(await (await response).json()).toMatchObject({ text: "Written on the train." });
+  await expect(getVisibleText(app, "Written on the train.")).toHaveCount(1);
+  await expect(getReplyInput(app)).toHaveValue("Half a thought");
 });
 
 test("keeps a reply under a placeholder when the insight is deleted", async ({

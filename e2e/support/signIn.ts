@@ -1,3 +1,4 @@
+import { SESSION_LIFETIME_MS } from "../../server/src/features/auth/sessions.ts";
 import type { TestServer } from "../../server/test/support/testServer.ts";
 import type { TestApp } from "./app.ts";
 
@@ -30,4 +31,9 @@ export async function signIn(
     await page.getByRole("button", { name: t("common.continue") }).tap();
     await nameInput.waitFor({ state: "hidden" });
   }
+}
+
+/** Ends every session on the server without telling the app, as their expiry does. */
+export function expireSessions(server: TestServer): void {
+  server.clock.advance(SESSION_LIFETIME_MS + 1);
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { impactAsync } from "expo-haptics";
 
+import * as viewerInsight from "@/features/insight/useViewerInsight";
 import { navigationRef } from "@/navigation/navigationRef";
 import { getCurrentRouteName, renderScreen, SAMPLE_USERS, signInAs } from "@test/support";
 
@@ -94,6 +95,17 @@ it.each([
 
   expect(await findInput()).toHaveProp("value", text);
   expect(screen.getByRole("button", { name: SEND_LABEL, disabled: !isValid })).toBeOnTheScreen();
+});
+
+it("does not render the section around the box while the user types", async () => {
+  await openArticle();
+  const input = await findInput();
+  const useViewerInsight = jest.spyOn(viewerInsight, "useViewerInsight");
+
+  fireEvent.changeText(input, TEXT);
+
+  expect(input).toHaveDisplayValue(TEXT);
+  expect(useViewerInsight).not.toHaveBeenCalled();
 });
 
 it("keeps the draft across a restart", async () => {

@@ -118,7 +118,7 @@ it("sends a queued reply when its account signs in again", async () => {
   const { backend } = await queueReplyOffline("Agreed.");
   deleteSessions(backend.state, member.id);
   await act(async () => backend.setOnline(true));
-  await screen.findByText("Sign in again to send what you wrote.");
+  await screen.findByRole("heading", { name: "Sign in again" });
 
   await act(() => signInAs(backend, member));
 

@@ -13,6 +13,7 @@ import {
   sendInsight,
   sendReply,
 } from "../../support/discussion.ts";
+import { expireSessions } from "../../support/signIn.ts";
 import type { Scenes } from "../scene.ts";
 
 const TEXTS = {
@@ -149,6 +150,18 @@ export const scenes: Scenes = {
     const app = await openApp({ user, route: toRoute(article) });
     await getVisibleText(app, t("discussion.placeholders.withdrawn")).waitFor();
     await capture("discussion-placeholders");
+  },
+
+  async expiredSession({ server, loadSample, openApp, capture, language, t }) {
+    const { reader, article } = await loadSample();
+    const app = await openApp({ user: reader, route: toRoute(article) });
+    await app.page.getByText(t("discussion.reply.action"), { exact: true }).first().waitFor();
+    await app.goOffline();
+    await sendReply(app, TEXTS[language].reply);
+    expireSessions(server);
+    await app.goOnline();
+    await getVisibleText(app, t("signIn.email.expiredTitle")).waitFor();
+    await capture("discussion-expired-session");
   },
 
   async writer({ loadSample, openApp, capture, t }) {

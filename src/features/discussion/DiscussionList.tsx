@@ -1,15 +1,15 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { AppButton } from "@/components/primitives";
-import { PagingFooter } from "@/components/shared";
+import { AppButton, useAnnouncement } from "@/components/primitives";
+import { usePagingProps } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
 import { findThreadEndIndex, listDiscussionRows, type DiscussionRow } from "./discussionRows";
 import { DiscussionRowView } from "./DiscussionRowView";
 import { DiscussionStateView } from "./DiscussionStateView";
-import { UnsendableDraftCard } from "./UnsendableDraftCard";
+import { UnsendableReplyCard } from "./UnsendableReplyCard";
 import type { Discussion } from "./useDiscussion";
 import { useOtherThreads } from "./useOtherThreads";
 
@@ -36,6 +36,10 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
   const listRef = useRef<FlatList<DiscussionRow>>(null);
   const { threads, newThreadCount, showNewThreads } = useOtherThreads(data, insight?.id);
   const rows = listDiscussionRows(discussion, threads);
+  const pagingProps = usePagingProps(query);
+  const newThreadsLabel =
+    newThreadCount > 0 ? t("discussion.newInsightCount", { count: newThreadCount }) : undefined;
+  useAnnouncement(newThreadsLabel);
 
   function scrollToRow(index: number, animated: boolean): void {
     if (index < 0) return;
@@ -53,12 +57,6 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
     showNewThreads();
   }
 
-  function loadNextPage(): void {
-    if (data && query.hasNextPage && !query.isFetchNextPageError && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   return (
     <View style={styles.container}>
       <FlatList
@@ -69,18 +67,18 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
         )}
         ListFooterComponent={
           threads.length > 0 ? (
-            <PagingFooter query={query} />
+            pagingProps.ListFooterComponent
           ) : (
             <>
               {(state === "unavailable" || state === "removed") && (
-                <UnsendableDraftCard articleId={articleId} />
+                <UnsendableReplyCard articleId={articleId} />
               )}
               <DiscussionStateView discussion={discussion} />
             </>
           )
         }
         ListFooterComponentStyle={styles.grow}
-        onEndReached={loadNextPage}
+        onEndReached={data && pagingProps.onEndReached}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
         }
@@ -93,14 +91,9 @@ export function DiscussionList({ ref, discussion, onReply }: DiscussionListProps
         keyboardDismissMode="interactive"
         contentContainerStyle={[styles.grow, styles.content]}
       />
-      {newThreadCount > 0 && (
-        <View style={styles.newThreads} aria-live="polite">
-          <AppButton
-            compact
-            icon="arrow-up"
-            label={t("discussion.newInsightCount", { count: newThreadCount })}
-            onPress={revealNewThreads}
-          />
+      {newThreadsLabel && (
+        <View style={styles.newThreads}>
+          <AppButton compact icon="arrow-up" label={newThreadsLabel} onPress={revealNewThreads} />
         </View>
       )}
     </View>

@@ -23,6 +23,8 @@ export function DiscussionNotices({ discussion }: DiscussionNoticesProps): React
   const hasWaitingWrite = writes.some((write) => !write.refusal);
   const isPaused = useIsQueuePaused();
 
+  // That state has its own Sign in button.
+  if (state === "signedOut") return null;
   if (hasWaitingWrite && isPaused && !isOffline) return <QueuePausedNotice style={styles.notice} />;
   if (!(isOffline || isSocketDown) || (state !== "ready" && state !== "unsent")) return null;
   return (

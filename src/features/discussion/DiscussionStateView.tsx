@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { useErrorMessage } from "@/api";
 import { EmptyState, type EmptyStateProps } from "@/components/shared";
-import { useRequireSignIn } from "@/features/signIn";
+import { useSessionExpiredState } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
 
 import { DiscussionSkeleton } from "./DiscussionSkeleton";
@@ -21,13 +21,14 @@ export function DiscussionStateView({ discussion }: DiscussionStateViewProps): R
   const { state, article, insight, query } = discussion;
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const requireSignIn = useRequireSignIn();
+  const sessionExpiredState = useSessionExpiredState();
   const { height } = useWindowDimensions();
   if (state === "loading") return <DiscussionSkeleton />;
 
-  function getText(
-    name: "empty" | "emptyForWriter" | "unsent" | "removed" | "unavailable" | "signedOut",
-  ): { title: string; message: string } {
+  function getText(name: "empty" | "emptyForWriter" | "unsent" | "removed" | "unavailable"): {
+    title: string;
+    message: string;
+  } {
     return {
       title: t(`discussion.states.${name}.title`),
       message: t(`discussion.states.${name}.message`),
@@ -52,11 +53,7 @@ export function DiscussionStateView({ discussion }: DiscussionStateViewProps): R
     },
     removed: { icon: "lock-outline", tone: "neutral", ...getText("removed") },
     unavailable: { icon: "file-hidden", tone: "neutral", ...getText("unavailable") },
-    signedOut: {
-      icon: "account-key-outline",
-      ...getText("signedOut"),
-      action: { label: t("common.signIn"), onPress: requireSignIn },
-    },
+    signedOut: sessionExpiredState,
     offline: {
       icon: "cloud-off-outline",
       tone: "warning",

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from "react";
 import { StyleSheet, useWindowDimensions, View, type TextInput } from "react-native";
 
-import { AppIconButton, AppText, AppTextInput } from "@/components/primitives";
+import { AppIconButton, AppText, AppTextInput, useAnnouncement } from "@/components/primitives";
 import { TEXT_LIMITS } from "@/constants";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
@@ -34,7 +34,11 @@ export function ReplyBox({
   const { fontScale } = useWindowDimensions();
   const { text, insightId } = useReplyDraft(articleId);
   const name = insightId ? findThread(data, insightId)?.author?.displayName : undefined;
+  const targetLabel = name
+    ? t("discussion.reply.replyingTo", { name })
+    : t("discussion.reply.replyingToEarlier");
   const hasCounter = countCharacters(text, "paragraphs") >= COUNTER_THRESHOLD;
+  useAnnouncement(insightId ? targetLabel : undefined);
 
   function sendReply(): void {
     const targetId = insightId ?? ownInsightId;
@@ -49,12 +53,9 @@ export function ReplyBox({
             variant="captionStrong"
             color="onSurfaceVariant"
             numberOfLines={1}
-            aria-live="polite"
             style={styles.fill}
           >
-            {name
-              ? t("discussion.reply.replyingTo", { name })
-              : t("discussion.reply.replyingToEarlier")}
+            {targetLabel}
           </AppText>
           <AppIconButton
             icon="close"

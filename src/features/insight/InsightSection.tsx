@@ -13,7 +13,7 @@ import { spacing } from "@/theme";
 
 import { InsightBox } from "./InsightBox";
 import { OwnInsight } from "./OwnInsight";
-import { SupersededDraftCard } from "./SupersededDraftCard";
+import { UnsendableInsightCard } from "./UnsendableInsightCard";
 import { useViewerInsight } from "./useViewerInsight";
 
 interface InsightSectionProps {
@@ -61,7 +61,7 @@ export function InsightSection({ article, inputRef }: InsightSectionProps): Reac
               onPress={() => navigation.navigate("Discussion", { articleId: article.id })}
             />
           )}
-          <SupersededDraftCard articleId={article.id} />
+          <UnsendableInsightCard articleId={article.id} reason={t("errors.codes.insight_exists")} />
         </>
       ) : (
         <InsightBox article={article} inputRef={inputRef} />

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { isTransientError, useErrorMessage } from "@/api";
-import { AppSpinner, AppText, RichText } from "@/components/primitives";
+import { AppSpinner, AppText, RichText, useAnnouncement } from "@/components/primitives";
 import { Notice, ScreenHeader, ScreenTitle, ScrollScreen, useSnackbar } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { sizes, spacing } from "@/theme";
@@ -48,6 +48,7 @@ export function CodeStep({ codeSentAt }: CodeStepProps): ReactElement {
   });
   const error = verification.error ?? resend.error;
   const canRetry = isTransientError(verification.error);
+  useAnnouncement(verification.isPending ? t("signIn.code.verifying") : undefined);
 
   function changeCode(nextCode: string): void {
     if (verification.isPending || nextCode === code) {
@@ -82,7 +83,7 @@ export function CodeStep({ codeSentAt }: CodeStepProps): ReactElement {
       {verification.isPending ? (
         <View style={styles.progress}>
           <AppSpinner />
-          <AppText variant="secondary" color="onSurfaceVariant" aria-live="polite">
+          <AppText variant="secondary" color="onSurfaceVariant">
             {t("signIn.code.verifying")}
           </AppText>
         </View>

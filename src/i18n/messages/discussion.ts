@@ -53,10 +53,6 @@ export const discussion = defineMessages({
         title: "This article is no longer available",
         message: "Its discussion has closed. Your journal keeps what you wrote.",
       },
-      signedOut: {
-        title: "Sign in again",
-        message: "Your session has ended. Everything you wrote is still here.",
-      },
     },
     readOnly: {
       needsInsight: "You can read this as the writer. To reply, add an insight of your own.",
@@ -92,7 +88,7 @@ export const discussion = defineMessages({
       two: "שתי תובנות חדשות",
       other: "{{count}} תובנות חדשות",
     },
-    writer: "מחבר/ת",
+    writer: "מאחורי המאמר",
     insightMenu: "אפשרויות לתובנה של {{name}}",
     authorWithdrew: "התובנה נמחקה",
     placeholders: {
@@ -105,12 +101,12 @@ export const discussion = defineMessages({
     locked: {
       title: "כדי להצטרף צריך לכתוב תובנה.",
       message: {
-        zero: "עוד לא נכתבו כאן תובנות. שלך יכולה לפתוח את השיחה.",
-        one: "כבר נכתבה כאן תובנה אחת. שלך באה קודם, וכך היא נשארת רק שלך.",
-        two: "כבר נכתבו כאן שתי תובנות. שלך באה קודם, וכך היא נשארת רק שלך.",
-        other: "כבר נכתבו כאן {{count}} תובנות. שלך באה קודם, וכך היא נשארת רק שלך.",
+        zero: "עוד לא נכתבו כאן תובנות. התובנה שלך יכולה לפתוח את השיחה.",
+        one: "כבר נכתבה כאן תובנה אחת. קודם כותבים ואחר כך קוראים, כדי שהמחשבה תישאר שלך.",
+        two: "כבר נכתבו כאן שתי תובנות. קודם כותבים ואחר כך קוראים, כדי שהמחשבה תישאר שלך.",
+        other: "כבר נכתבו כאן {{count}} תובנות. קודם כותבים ואחר כך קוראים, כדי שהמחשבה תישאר שלך.",
       },
-      messageWithoutCount: "שלך באה קודם, וכך היא נשארת רק שלך.",
+      messageWithoutCount: "קודם כותבים ואחר כך קוראים, כדי שהמחשבה תישאר שלך.",
       action: "לכתיבת התובנה שלי",
     },
     states: {
@@ -120,11 +116,11 @@ export const discussion = defineMessages({
       },
       emptyForWriter: {
         title: "עוד אין תובנות",
-        message: "כאן יופיע מה שלקחו מהמאמר שלך.",
+        message: "כאן יופיעו התובנות שייכתבו על המאמר שלך.",
       },
       unsent: {
         title: "הדיון כבר מחכה",
-        message: "שאר התובנות ייטענו ברגע ששלך תישלח.",
+        message: "הוא ייטען ברגע שהתובנה שלך תישלח.",
       },
       flagged: { title: "הדיון ייפתח אחרי הבקרה" },
       removed: {
@@ -134,10 +130,6 @@ export const discussion = defineMessages({
       unavailable: {
         title: "המאמר הזה כבר לא זמין",
         message: "הדיון עליו נסגר. מה שכתבת נשאר ביומן שלך.",
-      },
-      signedOut: {
-        title: "צריך להיכנס שוב",
-        message: "החיבור לחשבון הסתיים. כל מה שכתבת עדיין כאן.",
       },
     },
     readOnly: {

@@ -57,7 +57,7 @@ export const signIn = defineMessages({
       invalid: "צריך להזין כתובת אימייל מלאה ותקינה.",
       submit: "שליחת קוד",
       google: "המשך עם Google",
-      privacy: "האימייל שלך לא מוצג לאיש. בלי פרסומות ובלי מעקב.",
+      privacy: "האימייל שלך גלוי רק לך. בלי פרסומות ובלי מעקב.",
     },
     code: {
       title: "הקוד מחכה באימייל",
@@ -70,7 +70,7 @@ export const signIn = defineMessages({
     },
     name: {
       title: "איך לקרוא לך?",
-      subtitle: "השם יופיע לצד כל מה שכתבת. אפשר לשנות אותו אחר כך.",
+      subtitle: "השם יופיע לצד המאמרים, התובנות והתגובות שלך. אפשר לשנות אותו אחר כך.",
       label: "שם",
     },
     restore: {

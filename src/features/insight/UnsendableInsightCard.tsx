@@ -4,24 +4,27 @@ import { View } from "react-native";
 import { Notice } from "@/components/shared";
 import { UnsentTextActions } from "@/features/writeQueue/UnsentTextActions";
 import { UnsentTextCard } from "@/features/writeQueue/UnsentTextCard";
-import { useTranslation } from "@/i18n";
 
 import { deleteInsightDraft, useInsightDraft } from "./insightDraftStore";
 
-interface SupersededDraftCardProps {
+interface UnsendableInsightCardProps {
   articleId: string;
+  /** Omitted where the screen already gives the reason. */
+  reason?: string;
 }
 
-/** A draft that cannot be sent, as when a guest signs in to an account that has an insight. */
-export function SupersededDraftCard({ articleId }: SupersededDraftCardProps): ReactElement | null {
-  const { t } = useTranslation();
+/** Keeps the text of the insight box reachable after the box has gone. */
+export function UnsendableInsightCard({
+  articleId,
+  reason,
+}: UnsendableInsightCardProps): ReactElement | null {
   const text = useInsightDraft(articleId)?.trim();
   if (!text) return null;
 
   return (
     <UnsentTextCard type="insight" text={text} status="refused">
       <View>
-        <Notice tone="error" message={t("errors.codes.insight_exists")} />
+        {reason && <Notice tone="error" message={reason} />}
         <UnsentTextActions text={text} onDiscard={() => deleteInsightDraft(articleId)} />
       </View>
     </UnsentTextCard>

@@ -5,12 +5,12 @@ import { UnsentTextCard } from "@/features/writeQueue/UnsentTextCard";
 
 import { deleteReplyDraft, useReplyDraft } from "./replyDraftStore";
 
-interface UnsendableDraftCardProps {
+interface UnsendableReplyCardProps {
   articleId: string;
 }
 
 /** Keeps the text of the reply box reachable after the discussion has closed to the viewer. */
-export function UnsendableDraftCard({ articleId }: UnsendableDraftCardProps): ReactElement | null {
+export function UnsendableReplyCard({ articleId }: UnsendableReplyCardProps): ReactElement | null {
   const text = useReplyDraft(articleId).text.trim();
   if (!text) return null;
 
