@@ -78,7 +78,10 @@ BEGIN
     'itemType', TG_ARGV[0],
     'id', NEW.id,
     'discussionId', NEW.article_id,
-    'authorId', NEW.user_id,
+    -- An event about a hidden author reaches nobody, so the erased posts of a deleted account are
+    -- announced without one.
+    'authorId', CASE WHEN NEW.text IS NOT NULL THEN NEW.user_id
+      ELSE (SELECT id FROM users WHERE id = NEW.user_id AND deleted_at IS NULL) END,
     'wasEverPosted', NEW.posted_at IS NOT NULL
   )::text);
   RETURN NULL;

@@ -4,12 +4,15 @@ import { purgeDeletedAccounts } from "../../src/features/account/jobs.ts";
 import { createActiveAccount, signInByCode } from "../support/accounts.ts";
 import { createClient } from "../support/client.ts";
 import {
+  createMany,
   createTestArticle,
   createTestBlock,
+  createTestReply,
   createTestUser,
   type TestUser,
 } from "../support/factories.ts";
-import { getDiscussion } from "../support/posts.ts";
+import { createDiscussion, getDiscussion } from "../support/posts.ts";
+import { openSubscribedSocket } from "../support/socket.ts";
 import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
@@ -17,7 +20,7 @@ const server = await useTestServer();
 async function deleteAndRestore(user: TestUser) {
   await user.delete("/me").expect(204);
   server.clock.advance(6 * DAY_MS);
-  await purgeDeletedAccounts.run(server.services, undefined, 1);
+  await purgeDeletedAccounts.run(server.services);
   const session = await signInByCode(server, user.email);
   await session.post("/me/restore").expect(200);
   // A suspended account is refused a name.
@@ -68,6 +71,39 @@ describe("DELETE /me", () => {
       text: null,
       replies: { items: [{ text: otherReply.text }] },
     });
+  });
+
+  it("tells an open discussion that the insight is withdrawn", async () => {
+    const { article, author, reader } = await createDiscussion(server);
+    const client = await openSubscribedSocket(server, reader, article);
+
+    await author.delete("/me");
+
+    const frame = await client.waitForFrame(({ id }) => id === author.insight.id);
+    expect(frame.status).toBe("withdrawn");
+  });
+
+  it("tells an open discussion that a reply is deleted", async () => {
+    const { article, author, reader } = await createDiscussion(server);
+    const reply = await createTestReply(server, { insight: reader.insight, user: author });
+    const client = await openSubscribedSocket(server, reader, article);
+
+    await author.delete("/me");
+
+    expect((await client.waitForFrame(({ id }) => id === reply.id)).status).toBe("deleted");
+  });
+
+  it("succeeds at the same time for members who replied to each other", async () => {
+    const pairs = await createMany(5, async () => {
+      const { author, reader } = await createDiscussion(server);
+      await createTestReply(server, { insight: reader.insight, user: author });
+      await createTestReply(server, { insight: author.insight, user: reader });
+      return [author, reader];
+    });
+
+    const responses = await Promise.all(pairs.flat().map((user) => user.delete("/me")));
+
+    expect(responses.filter(({ ok }) => !ok)).toEqual([]);
   });
 });
 

@@ -19,7 +19,7 @@ const server = await useTestServer();
 
 async function purgeAfterSevenDays() {
   server.clock.advance(7 * DAY_MS);
-  await purgeDeletedAccounts.run(server.services, undefined, 1);
+  await purgeDeletedAccounts.run(server.services);
   await server.runJobs();
 }
 

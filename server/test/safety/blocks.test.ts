@@ -54,6 +54,21 @@ describe("PUT /blocks/{userId}", () => {
   it("returns 404 for an unknown user", async () => {
     await (await createTestUser(server)).put(`/blocks/${randomUUID()}`).expect(404);
   });
+
+  it("stores two people's blocks of each other at the same time", async () => {
+    const pairs = await createMany(10, createUserPair);
+    const directions = pairs.flatMap(([first, second]) => [
+      [first, second],
+      [second, first],
+    ]);
+    await Promise.all(directions.map(([user, other]) => user.put(`/follows/writer/${other.id}`)));
+
+    const responses = await Promise.all(
+      directions.map(([user, other]) => user.put(`/blocks/${other.id}`)),
+    );
+
+    expect(responses.filter(({ ok }) => !ok)).toEqual([]);
+  });
 });
 
 describe("DELETE /blocks/{userId}", () => {

@@ -33,6 +33,8 @@ async function erasePosts(transaction: Queryable, userId: string): Promise<void>
  */
 export function deleteAccount(database: Database, userId: string, now: Date): Promise<void> {
   return database.runTransaction(async (transaction) => {
+    // Two members who replied to or follow each other would lock the same rows in opposite orders.
+    await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('deleteAccount'))`);
     await transaction.execute(sql`
       UPDATE users SET deleted_at = ${now}, display_name = NULL, bio = '' WHERE id = ${userId}`);
     await deleteUserSessions(transaction, userId);

@@ -2,7 +2,6 @@ import sql from "sql-template-tag";
 import type { Database, Queryable } from "../../database/database.ts";
 import { ApiError } from "../../http/errors.ts";
 import { PAGE_SIZE, type TimePosition } from "../../http/pagination.ts";
-import { unfollowWriter } from "../follows/queries.ts";
 import { selectAuthor } from "../me/queries.ts";
 import type { Block } from "./schemas.ts";
 
@@ -22,8 +21,10 @@ export async function blockUser(
       SELECT ${blockerId}, id, ${now} FROM users WHERE id = ${blockedId}
       ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at`);
     if (rowCount === 0) throw new ApiError("not_found", `user ${blockedId} does not exist`);
-    await unfollowWriter(transaction, blockerId, blockedId);
-    await unfollowWriter(transaction, blockedId, blockerId);
+    // One statement, so that two people who block each other lock both rows in the same order.
+    await transaction.execute(sql`
+      DELETE FROM writer_follows
+      WHERE follower_id = ANY(${[blockerId, blockedId]}) AND writer_id = ANY(${[blockerId, blockedId]})`);
   });
 }
 
