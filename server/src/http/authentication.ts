@@ -11,7 +11,7 @@ import { ApiError } from "./errors.ts";
  * - `session`: any signed-in account, including a deleted one that can still be restored
  * - `member`: a signed-in account that is not deleted
  * - `author`: a member who has a display name and is not suspended
- * - `moderator`: a member with the moderator role
+ * - `moderator`: a member who has the moderator role and is not suspended
  */
 export type Access = "public" | "session" | "member" | "author" | "moderator";
 
@@ -64,8 +64,8 @@ export async function requireViewer(
   if (access === "moderator" && viewer.role !== "moderator") {
     throw new ApiError("moderator_required", `role must be moderator, received ${viewer.role}`);
   }
-  if (access === "author" && viewer.isSuspended) {
-    throw new ApiError("account_suspended", "the account is suspended from writing");
+  if ((access === "author" || access === "moderator") && viewer.isSuspended) {
+    throw new ApiError("account_suspended", `a suspended account has no ${access} access`);
   }
   if (access === "author" && viewer.displayName === null) {
     throw new ApiError("display_name_required", "set displayName with PATCH /me before writing");

@@ -40,7 +40,7 @@ export const ERROR_STATUSES = {
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** Values that a client needs to explain an error in its own language. */
-export interface ErrorDetails {
+interface ErrorDetails {
   ruleId?: string;
   field?: string;
   wordCount?: number;
@@ -58,4 +58,11 @@ export class ApiError extends Error {
   ) {
     super(message, options);
   }
+}
+
+/** Refuses a write that is based on a revision other than the stored one. */
+export function assertRevision(storedRevision: number, receivedRevision: number): void {
+  if (receivedRevision === storedRevision) return;
+  const message = `revision must be ${storedRevision}, received ${receivedRevision}`;
+  throw new ApiError("revision_conflict", message);
 }

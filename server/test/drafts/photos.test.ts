@@ -111,7 +111,7 @@ describe("GET /photos/{id}", () => {
 describe("orphan removal", () => {
   async function isFileKept(photo, dayCount) {
     server.clock.advance(dayCount * DAY_MS);
-    await removeOrphanPhotos.run(server.services, undefined, 1);
+    await removeOrphanPhotos.run(server.services);
     return existsSync(server.services.photoStorage.getPath(photo.objectKey));
   }
 

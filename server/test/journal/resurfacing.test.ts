@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { addMilliseconds, DAY_MS } from "../../src/clock.ts";
-import { createTestUser } from "../support/factories.ts";
+import { createMany, createTestUser } from "../support/factories.ts";
 import { createJournalEntry } from "../support/journal.ts";
 import { useTestServer } from "../support/useTestServer.ts";
 
@@ -47,7 +47,7 @@ it("does not resurface another member's insight", async () => {
 
 it("returns one insight to concurrent requests on the same day", async () => {
   const user = await createUserWithOldEntries(5);
-  const ids = await Promise.all(Array.from({ length: 8 }, () => getResurfacedId(user)));
+  const ids = await createMany(8, () => getResurfacedId(user));
   expect([...new Set(ids)]).toEqual([expect.any(String)]);
 });
 

@@ -4,6 +4,7 @@ import type { Queryable } from "../../database/database.ts";
 import {
   createPage,
   decodeCursor,
+  LATEST_POSITION,
   PAGE_SIZE,
   timePositionSchema,
   type Page,
@@ -14,7 +15,7 @@ import { isReaderInsight } from "../stats/queries.ts";
 import type { DraftContent, OwnArticle } from "./schemas.ts";
 
 const positionSchema = z.tuple([z.boolean(), timePositionSchema, idSchema]);
-const FIRST_POSITION = [true, "infinity", "00000000-0000-0000-0000-000000000000"] as const;
+const FIRST_POSITION = [true, ...LATEST_POSITION] as const;
 
 type OwnArticleRow = OwnArticle & { draftContent: DraftContent | null };
 

@@ -1,5 +1,5 @@
 import type { TopicId } from "../../constants.ts";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, assertRevision } from "../../http/errors.ts";
 import type { Services } from "../../services.ts";
 import type { ArticleText } from "../articles/schemas.ts";
 import { publishArticle } from "../articles/service.ts";
@@ -7,7 +7,7 @@ import { attachPhotos, detachOtherPhotos, lockAttachablePhotos } from "../photos
 import type { PhotoSize } from "../photos/schemas.ts";
 import { storeDraft } from "./queries.ts";
 import { completeContentSchema, type DraftContent } from "./schemas.ts";
-import { assertRevision, lockEditableState, type DraftKey } from "./state.ts";
+import { lockEditableState, type DraftKey } from "./state.ts";
 
 function assertComplete(
   content: DraftContent,
@@ -39,7 +39,7 @@ export function publishDraft(
   const now = clock.getNow();
   return database.runTransaction(async (transaction) => {
     const state = await lockEditableState(transaction, key);
-    assertRevision(state, revision);
+    assertRevision(state.revision, revision);
     const { content } = state;
     assertComplete(content);
 

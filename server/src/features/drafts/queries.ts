@@ -4,7 +4,7 @@ import type { Queryable } from "../../database/database.ts";
 import type { ArticleText } from "../articles/schemas.ts";
 import type { DraftContent } from "./schemas.ts";
 
-export interface StoredDraft {
+interface StoredDraft {
   authorId: string;
   revision: number;
   /** Null while the article has no unpublished changes. */

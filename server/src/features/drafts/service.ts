@@ -1,19 +1,13 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Queryable } from "../../database/database.ts";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, assertRevision } from "../../http/errors.ts";
 import type { Services } from "../../services.ts";
 import { createArticleUnavailableError } from "../articles/queries.ts";
 import { eraseArticles } from "../articles/service.ts";
 import { listOwnPhotos } from "../photos/queries.ts";
 import { deleteDraftRow, storeDraft } from "./queries.ts";
 import type { Draft, DraftSave } from "./schemas.ts";
-import {
-  assertRevision,
-  lockDraftState,
-  lockEditableState,
-  type DraftKey,
-  type EditableState,
-} from "./state.ts";
+import { lockDraftState, lockEditableState, type DraftKey, type EditableState } from "./state.ts";
 
 async function buildDraft(
   transaction: Queryable,
@@ -50,7 +44,7 @@ export function saveDraft(
     if (current && isDeepStrictEqual(content, current.content)) {
       return buildDraft(transaction, key, current);
     }
-    if (current) assertRevision(current, baseRevision);
+    if (current) assertRevision(current.revision, baseRevision);
 
     const revision = (current?.revision ?? 0) + 1;
     const publishedContent = current?.publishedContent ?? null;

@@ -9,7 +9,7 @@ export interface DraftKey {
 }
 
 /** What an id holds, from the viewpoint of the member in a DraftKey. */
-export type DraftState = { kind: "absent" | "foreign" | "deleted" } | EditableState;
+type DraftState = { kind: "absent" | "foreign" | "deleted" } | EditableState;
 
 export interface EditableState {
   kind: "editable";
@@ -51,10 +51,4 @@ export async function lockEditableState(
   const state = await lockDraftState(transaction, key);
   if (state.kind === "editable") return state;
   throw new ApiError("not_found", `the viewer has no draft or article ${key.id}`);
-}
-
-export function assertRevision(state: EditableState, revision: number): void {
-  if (revision === state.revision) return;
-  const message = `revision must be ${state.revision}, received ${revision}`;
-  throw new ApiError("revision_conflict", message);
 }

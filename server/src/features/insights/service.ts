@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import type { Queryable } from "../../database/database.ts";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, assertRevision } from "../../http/errors.ts";
 import type { Services } from "../../services.ts";
 import { createArticleUnavailableError } from "../articles/queries.ts";
 import { followDiscussion, unfollowDiscussion } from "../follows/queries.ts";
@@ -76,10 +76,7 @@ export function editInsight(
     if (clock.getNow() > new Date(insight.editableUntil)) {
       throw new ApiError("edit_window_closed", `edits end after ${EDIT_WINDOW_MINUTES} minutes`);
     }
-    if (revision !== insight.revision) {
-      const message = `revision must be ${insight.revision}, received ${revision}`;
-      throw new ApiError("revision_conflict", message);
-    }
+    assertRevision(insight.revision, revision);
     return updateInsightText(transaction, id, text);
   });
 }

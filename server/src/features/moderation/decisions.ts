@@ -1,10 +1,11 @@
 import sql, { type Sql } from "sql-template-tag";
 import type { RuleId } from "../../constants.ts";
 import type { Database, Queryable } from "../../database/database.ts";
-import { ApiError } from "../../http/errors.ts";
+import { ApiError, assertRevision } from "../../http/errors.ts";
 import { canRemove, isAwaitingReview, targetAppeal } from "./queries.ts";
 import type { NewDecision, Outcome } from "./schemas.ts";
 import {
+  incrementProfileRevision,
   lockTarget,
   matchesTarget,
   removeTarget,
@@ -38,12 +39,7 @@ async function assertDecidable(
     const message = `${target.targetType} ${target.targetId} has nothing to ${action}`;
     throw new ApiError("already_decided", message);
   }
-  if (revision !== target.revision) {
-    throw new ApiError(
-      "revision_conflict",
-      `revision must be ${target.revision}, received ${revision}`,
-    );
-  }
+  assertRevision(target.revision, revision);
 }
 
 async function applyDecision(
@@ -54,6 +50,8 @@ async function applyDecision(
 ): Promise<DecisionResult> {
   switch (decision.action) {
     case "approve":
+      if (target.targetType === "user")
+        await incrementProfileRevision(transaction, target.targetId);
       if (target.status !== "flagged") return { outcome: "dismissed", ruleId: null };
       await restoreTarget(transaction, target, now);
       return { outcome: "approved", ruleId: null };

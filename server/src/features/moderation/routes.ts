@@ -1,4 +1,3 @@
-import { ApiError } from "../../http/errors.ts";
 import {
   createPage,
   decodeCursor,
@@ -50,11 +49,7 @@ export const moderationRoutes = [
     summary: "Decide an item or its appeal; 409 when it has changed or is already decided",
     access: "moderator",
     body: newDecisionSchema,
-    async handle({ body, viewer, services: { database, clock } }) {
-      if (viewer.isSuspended) {
-        throw new ApiError("account_suspended", "a suspended moderator cannot make decisions");
-      }
-      await createDecision(database, viewer.id, body, clock.getNow());
-    },
+    handle: ({ body, viewer, services: { database, clock } }) =>
+      createDecision(database, viewer.id, body, clock.getNow()),
   }),
 ];

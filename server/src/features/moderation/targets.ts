@@ -67,6 +67,18 @@ export async function removeTarget(
     UPDATE ${raw(TABLE_NAMES[targetType])} SET ${assignments} WHERE id = ${targetId}`);
 }
 
+/**
+ * A revision is decided once, but a person can be removed for what they post later. A dismissal
+ * therefore starts a new revision of them.
+ */
+export async function incrementProfileRevision(
+  transaction: Queryable,
+  userId: string,
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE users SET profile_revision = profile_revision + 1 WHERE id = ${userId}`);
+}
+
 function buildRestoreAssignments({ targetType, title, text }: StoredTarget, now: Date): Sql {
   switch (targetType) {
     case "user":
