@@ -7,8 +7,13 @@ export interface Job<Payload = void> {
   name: string;
   /** A cron expression in UTC. A scheduled job also runs when a server process starts. */
   schedule?: string;
-  /** A job that throws is retried with exponential backoff. */
-  run(services: Services, payload: Payload): Promise<void>;
+  /** Waiting jobs with a lower number start first. The default is 0. */
+  priority?: number;
+  /**
+   * A job that throws is retried with exponential backoff. `signal` aborts five seconds into a
+   * shutdown, which waits for the job.
+   */
+  run(services: Services, payload: Payload, signal?: AbortSignal): Promise<void>;
 }
 
 /** Pass the transaction of the write that causes the job, so that both commit or neither does. */
@@ -17,7 +22,7 @@ export async function enqueueJob<Payload>(
   job: Job<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await transaction.execute(
-    sql`SELECT FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload ?? {})})`,
-  );
+  await transaction.execute(sql`
+    SELECT FROM graphile_worker.add_job(${job.name}, ${JSON.stringify(payload ?? {})},
+      priority => ${job.priority ?? 0})`);
 }

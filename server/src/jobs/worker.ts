@@ -18,14 +18,14 @@ const CONCURRENCY = 4;
 const POST_POLL_INTERVAL_MS = 150;
 const POST_RETRY_DELAY_MS = SECOND_MS;
 
-export interface Worker {
+interface Worker {
   close(): Promise<void>;
 }
 
 function createTask(services: Services, job: Job<unknown>): Task {
-  return async (payload) => {
+  return async (payload, { abortSignal }) => {
     try {
-      await job.run(services, payload);
+      await job.run(services, payload, abortSignal);
     } catch (err) {
       services.logger.error({ err, job: job.name }, "job failed");
       // The queue stores and logs the thrown message, and the original can quote user text.

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, it } from "vitest";
+import sql from "sql-template-tag";
+import { describe, expect, it, vi } from "vitest";
 import { publishArticle } from "../../src/features/articles/service.ts";
 import { catchUpTranslations } from "../../src/features/translations/jobs.ts";
 import { createClient } from "../support/client.ts";
+import { startLibreTranslateServer } from "../support/libreTranslateServer.ts";
 import { createTestUser, createWords } from "../support/factories.ts";
 import { VIOLATING_TEXT } from "../support/posts.ts";
+import { startServerProcess } from "../support/serverProcess.ts";
 import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
@@ -78,6 +81,16 @@ describe("translation", () => {
     expect((await article.getArticle()).translation).toBeNull();
   });
 
+  it("does not hold up a shutdown while the engine is silent", async () => {
+    const engine = await startLibreTranslateServer({ respond: () => {} });
+    await createPublishedArticle();
+    const environment = { ...server.environment, TRANSLATION_URL: engine.url };
+    const serverProcess = await startServerProcess(environment);
+    await vi.waitUntil(() => engine.requests.length > 0, 10_000);
+    // The engine's own timeout is longer than the test's.
+    expect((await serverProcess.stop("SIGTERM")).exitCode).toBe(0);
+  });
+
   it("catches up when an engine becomes available", async () => {
     const article = await createPublishedArticle();
     await server.runJobs();
@@ -99,6 +112,33 @@ describe("the check of an article", () => {
     const article = await createPublishedArticle();
     await server.runJobs();
     expect((await article.getArticle()).status).toBe("flagged");
+  });
+
+  it("flags an article whose translation makes the check fail", async () => {
+    const article = await createPublishedArticle();
+    await server.runJobs();
+    installTranslator();
+    server.services.contentCheck = {
+      checkArticle() {
+        throw new Error("check failed");
+      },
+    };
+    await catchUpTranslations.run(server.services);
+    expect((await article.getArticle()).status).toBe("flagged");
+  });
+
+  it("runs before the translations that were waiting", async () => {
+    await createPublishedArticle();
+    await createPublishedArticle({ takeaway: VIOLATING_TEXT });
+    const flaggedCounts = [];
+    installTranslator(async (...args) => {
+      flaggedCounts.push(
+        await server.database.execute(sql`SELECT FROM articles WHERE status = 'flagged'`),
+      );
+      return addPrefix(...args);
+    });
+    await server.runJobs();
+    expect(flaggedCounts[0]).toBe(1);
   });
 
   it("keeps the flag through an edit", async () => {

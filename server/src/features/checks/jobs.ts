@@ -5,6 +5,8 @@ import { runCheck } from "./runCheck.ts";
 
 export const checkArticle: Job<ArticleRevision> = {
   name: "checkArticle",
+  // The article is public until it is checked, so it must not wait for a backlog of translations.
+  priority: -1,
   async run({ database, contentCheck, clock, logger }, revision) {
     const article = await findRevisionText(database, revision);
     if (!article) return;

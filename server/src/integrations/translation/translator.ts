@@ -10,7 +10,12 @@ export interface Translator {
    * Returns one translation per text, with the same paragraph breaks; an empty text stays empty.
    * Rejects unless every paragraph has a non-empty translation.
    */
-  translateTexts(texts: string[], source: string, target: string): Promise<string[]>;
+  translateTexts(
+    texts: string[],
+    source: string,
+    target: string,
+    signal?: AbortSignal,
+  ): Promise<string[]>;
 }
 
 const TRANSLATION_TIMEOUT_MS = 2 * 60_000;
@@ -25,12 +30,13 @@ export function createTranslator(
 
   return {
     getLanguagePairs: () => engine.getLanguagePairs(),
-    async translateTexts(texts, source, target) {
+    async translateTexts(texts, source, target, abortSignal) {
       const paragraphsByText = texts.map(splitParagraphs);
       const paragraphs = paragraphsByText.flat();
       if (paragraphs.length === 0) return texts.map(() => "");
 
-      const signal = AbortSignal.timeout(timeoutMs);
+      const timeoutSignal = AbortSignal.timeout(timeoutMs);
+      const signal = abortSignal ? AbortSignal.any([abortSignal, timeoutSignal]) : timeoutSignal;
       const output = await engine.translateParagraphs(paragraphs, { source, target }, signal);
       const translations = output.map(normalizeLine);
       assertComplete(translations, paragraphs.length);
