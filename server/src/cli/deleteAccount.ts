@@ -1,10 +1,8 @@
 import { deleteAccount, findActiveUserId } from "../features/account/deletion.ts";
-import { emailSchema } from "../features/auth/schemas.ts";
-import { runDatabaseCommand } from "./command.ts";
+import { readEmailArgument, runDatabaseCommand } from "./command.ts";
 
 await runDatabaseCommand(async (database) => {
-  const email = emailSchema.safeParse(process.argv[2]).data;
-  if (!email) throw new Error("Usage: npm run delete-account -- <email>");
+  const email = readEmailArgument("npm run delete-account -- <email>");
   const userId = await findActiveUserId(database, email);
   if (!userId) throw new Error(`No active account has the email ${email}.`);
   await deleteAccount(database, userId, new Date());

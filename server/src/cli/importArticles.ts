@@ -1,8 +1,8 @@
 import { importArticles } from "../features/articles/importArticles.ts";
-import { runDatabaseCommand } from "./command.ts";
+import { readPathArgument, runDatabaseCommand } from "./command.ts";
 
 await runDatabaseCommand(async (database) => {
-  const filePath = process.argv[2];
-  if (!filePath) throw new Error("Usage: npm run import-articles -- <file>");
-  console.log(`Imported ${await importArticles(database, filePath, new Date())} articles.`);
+  const filePath = readPathArgument("npm run import-articles -- <file>");
+  const articleCount = await importArticles(database, filePath, new Date());
+  console.log(`Imported ${articleCount} ${articleCount === 1 ? "article" : "articles"}.`);
 });

@@ -8,7 +8,9 @@ import { useTestServer } from "../support/useTestServer.ts";
 
 const server = await useTestServer();
 const STARTER_PATH = "content/starter-articles.json";
-const [firstArticle, secondArticle] = JSON.parse(await readFile(STARTER_PATH, "utf8"));
+const starterArticles = JSON.parse(await readFile(STARTER_PATH, "utf8"));
+const [firstArticle, secondArticle] = starterArticles;
+const frenchArticle = starterArticles.find(({ language }) => language === "fr");
 
 async function importContent(content) {
   const filePath = join(await createTemporaryDirectory(), "articles.json");
@@ -64,6 +66,24 @@ it("names the article and field of an invalid value", async () => {
   ).rejects.toThrow(
     `article 2 (${JSON.stringify(secondArticle.title)}): teaser: must be 20-160 graphemes, received 5`,
   );
+});
+
+it("refuses a file with no article", async () => {
+  await expect(importContent([])).rejects.toThrow("has no article");
+});
+
+it("refuses a translation with another number of sections", async () => {
+  const translation = { ...frenchArticle.translations[0], sections: [{ text: "One section." }] };
+  await expect(importContent([{ ...frenchArticle, translations: [translation] }])).rejects.toThrow(
+    `translations.0.sections: must have ${frenchArticle.sections.length} sections`,
+  );
+});
+
+it("refuses two translations into one language", async () => {
+  const [translation] = frenchArticle.translations;
+  await expect(
+    importContent([{ ...frenchArticle, translations: [translation, translation] }]),
+  ).rejects.toThrow("translations.1.language");
 });
 
 it("imports nothing when an id repeats", async () => {

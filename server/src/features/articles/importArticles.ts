@@ -48,9 +48,17 @@ const importedArticleSchema = z
       const message = `must have ${min}-${max} words with the takeaway, received ${wordCount}`;
       context.addIssue({ code: "custom", path: ["sections"], message });
     }
-    if (article.translations.some(({ language }) => language === article.language)) {
-      const message = `must not include the article's own language, ${article.language}`;
-      context.addIssue({ code: "custom", path: ["translations"], message });
+    const languages = new Set([article.language]);
+    for (const [index, { language, sections }] of article.translations.entries()) {
+      if (languages.has(language)) {
+        const message = `must differ from the article's and the other translations', received ${language}`;
+        context.addIssue({ code: "custom", path: ["translations", index, "language"], message });
+      }
+      if (sections.length !== article.sections.length) {
+        const message = `must have ${article.sections.length} sections, received ${sections.length}`;
+        context.addIssue({ code: "custom", path: ["translations", index, "sections"], message });
+      }
+      languages.add(language);
     }
   });
 type ImportedArticle = z.infer<typeof importedArticleSchema>;
@@ -82,6 +90,7 @@ async function readArticles(filePath: string): Promise<ImportedArticle[]> {
     if (data) articles.set(data.id, data);
   }
   if (problems.length > 0) throw new Error(`Nothing was imported.\n${problems.join("\n")}`);
+  if (articles.size === 0) throw new Error(`${filePath} has no article`);
   return [...articles.values()];
 }
 
