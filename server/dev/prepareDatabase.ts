@@ -17,9 +17,10 @@ import { loadSampleData } from "./sampleData/loadSampleData.ts";
 import { getMemberEmail, MEMBERS, type MemberKey } from "./sampleData/members.ts";
 
 const TEST_LOGINS: [MemberKey, description: string][] = [
-  ["dana", "reader with a journal"],
+  ["dana", "reader with a journal, notifications and an article"],
   ["maya", "writer with followers"],
   ["noa", "Hebrew reader and writer"],
+  ["rex", "member with flagged posts, a removal and an appeal"],
   ["moderator", "moderator"],
 ];
 

@@ -9,7 +9,7 @@ export interface SamplePost {
   violation?: { ruleId: RuleId; matchedText: string };
 }
 
-export interface SampleInsight extends SamplePost {
+interface SampleInsight extends SamplePost {
   /** A reply's author must have an insight in the same discussion. */
   replies?: SamplePost[];
 }

@@ -5,6 +5,7 @@ import type { Queryable } from "../../src/database/database.ts";
 import type { ArticleText } from "../../src/features/articles/schemas.ts";
 import { publishArticle } from "../../src/features/articles/service.ts";
 import { followDiscussion } from "../../src/features/follows/queries.ts";
+import { recordReadEvents } from "../../src/features/readEvents/queries.ts";
 import type { PhotoStorage } from "../../src/integrations/photos/photoStorage.ts";
 import type { SampleArticle, SamplePhoto } from "./articles.ts";
 import type { SamplePost } from "./discussions.ts";
@@ -93,14 +94,16 @@ function buildPostValues({ userId, articleId, text, createdAt, violation }: Stor
   return sql`${userId}, ${articleId}, ${text}, ${createdAt}, ${statusValues}`;
 }
 
-/** Returns the insight's id. */
+/** Also records that the author finished the article. Returns the insight's id. */
 export async function insertInsight(database: Queryable, insight: StoredPost): Promise<string> {
   const id = randomUUID();
   await database.execute(sql`
     INSERT INTO insights (id, topic_id, local_date, ${POST_COLUMNS})
     VALUES (${id}, (SELECT topic_id FROM articles WHERE id = ${insight.articleId}),
       ${insight.createdAt}, ${buildPostValues(insight)})`);
-  await followDiscussion(database, insight.userId, insight.articleId, insight.createdAt);
+  const { userId, articleId, createdAt } = insight;
+  await followDiscussion(database, userId, articleId, createdAt);
+  await recordReadEvents(database, userId, [{ articleId, kind: "finished" }], createdAt);
   return id;
 }
 
