@@ -3,7 +3,7 @@ import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-export interface ReceivedMail {
+interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
@@ -20,7 +20,7 @@ export interface MailServer {
   close(): Promise<void>;
 }
 
-export interface MailServerOptions {
+interface MailServerOptions {
   port?: number;
   onMail?: (mail: ReceivedMail) => void;
 }

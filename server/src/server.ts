@@ -16,12 +16,12 @@ const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export interface ServerOptions {
+interface ServerOptions {
   middleware?: RequestHandler[];
   runsWorker?: boolean;
 }
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Finishes the requests and jobs in progress, then closes every connection. */
   close(): Promise<void>;

@@ -5,7 +5,7 @@ import type { Access, Viewer } from "./authentication.ts";
 import type { RateLimit } from "./rateLimits.ts";
 import type { UploadLimit } from "./body.ts";
 
-export interface RouteContext<Params, Query, Body, RouteViewer> {
+interface RouteContext<Params, Query, Body, RouteViewer> {
   params: Params;
   query: Query;
   body: Body;

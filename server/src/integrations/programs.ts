@@ -5,7 +5,7 @@ import path from "node:path";
 
 const PROBE_TIMEOUT_MS = 30_000;
 
-export interface ProgramOutput {
+interface ProgramOutput {
   stdout: string;
   stderr: string;
 }

@@ -7,7 +7,7 @@ import { selectViewerInsight } from "../insights/queries.ts";
 import { selectAuthor } from "../me/queries.ts";
 import type { Article } from "./schemas.ts";
 
-export interface ArticleRequest {
+interface ArticleRequest {
   articleId: string;
   viewerId: string | null;
   translationLanguage: UiLanguage | null;
@@ -21,7 +21,7 @@ export function selectInsightCount(viewerId: ViewerId, articleId: Sql): Sql {
 }
 
 /** Yields the public link of the article row `alias`. */
-export function selectArticleUrl(publicUrl: string, alias: string): Sql {
+function selectArticleUrl(publicUrl: string, alias: string): Sql {
   return sql`(${publicUrl} || '/a/' || ${raw(alias)}.short_code)`;
 }
 

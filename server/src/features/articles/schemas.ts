@@ -10,7 +10,7 @@ import {
 } from "../../http/schemas.ts";
 import { insightSchema } from "../insights/schemas.ts";
 
-export const sectionSchema = z
+const sectionSchema = z
   .object({
     text: z.string().meta({ description: "Paragraphs separated by a blank line" }),
     photo: z

@@ -14,7 +14,7 @@ import type { ArticleText } from "./schemas.ts";
 const SHORT_CODE_ALPHABET = "23456789abcdefghijkmnpqrstuvwxyzABCDEFGHJKLMNPQRSTUVWXYZ";
 const SHORT_CODE_LENGTH = 8;
 
-export interface ArticleInput extends ArticleText {
+interface ArticleInput extends ArticleText {
   id: string;
   authorId: string;
   topicId: TopicId;

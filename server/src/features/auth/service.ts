@@ -9,7 +9,7 @@ import type { Session } from "./schemas.ts";
 import { createSession } from "./sessions.ts";
 
 /** An email address whose ownership the user has proved. */
-export interface Identity {
+interface Identity {
   email: string;
   googleSubject?: string;
   language?: UiLanguage;

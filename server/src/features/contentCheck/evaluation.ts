@@ -2,21 +2,21 @@ import { UI_LANGUAGES, type UiLanguage } from "../../constants.ts";
 import type { ContentCheck } from "./contentCheck.ts";
 import type { LabelledRow } from "./labelledRows.ts";
 
-export interface Rates {
+interface Rates {
   /** The share of "flag" rows that were flagged, under any rule; null when there are none. */
   recall: number | null;
   /** The share of "pass" rows that were flagged; null when there are none. */
   falseFlagRate: number | null;
 }
 
-export interface GroupResult extends Rates {
+interface GroupResult extends Rates {
   language: UiLanguage;
   group: string;
   flagRows: number;
   passRows: number;
 }
 
-export interface Evaluation {
+interface Evaluation {
   groups: GroupResult[];
   /** Rates over all rows of a language except those with the rule `offTopic`. */
   summary: Record<UiLanguage, Rates>;

@@ -1,4 +1,4 @@
-export interface Token {
+interface Token {
   /** The normalized word, or `SENTENCE_END`. */
   value: string;
   /** UTF-16 offsets in the source text; `end` is exclusive. */

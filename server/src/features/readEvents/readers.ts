@@ -6,7 +6,7 @@ import { idSchema } from "../../http/schemas.ts";
 import type { Services } from "../../services.ts";
 
 // Fewer than the opens that advance a tier, so that one address cannot fill or inflate an audience.
-export const NEW_DEVICES_PER_ADDRESS: RateLimit = {
+const NEW_DEVICES_PER_ADDRESS: RateLimit = {
   name: "newDevices",
   maxCount: 10,
   windowSeconds: 24 * 60 * 60,

@@ -56,7 +56,7 @@ export function insertReply(
     RETURNING ${listReplyColumns("r")}`);
 }
 
-export interface StoredReply {
+interface StoredReply {
   userId: string;
   insightId: string;
   /** Null when deleted. */

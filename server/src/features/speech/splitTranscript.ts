@@ -2,7 +2,7 @@ import { countGraphemes } from "unicode-segmenter/grapheme";
 import { TEXT_LIMITS, type Range } from "../../constants.ts";
 import { countWords, normalizeLine } from "../../text/normalization.ts";
 
-export interface TranscriptParts {
+interface TranscriptParts {
   title: string;
   teaser: string;
   /** Paragraphs separated by one blank line. */

@@ -2,7 +2,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jos
 import { z } from "zod";
 import { ApiError } from "../../http/errors.ts";
 
-export interface GoogleIdentity {
+interface GoogleIdentity {
   /** Google's permanent account id; the email address of an account can change. */
   subject: string;
   /** Verified by Google, in lower case. */
@@ -14,7 +14,7 @@ export interface GoogleVerifier {
   verifyIdToken(idToken: string): Promise<GoogleIdentity>;
 }
 
-export interface GoogleVerifierOptions {
+interface GoogleVerifierOptions {
   /** OAuth client ids accepted as the token's audience. */
   clientIds: string[];
   keySetUrl: string;

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { ApiError } from "../../http/errors.ts";
 
-export interface ProcessedPhoto {
+interface ProcessedPhoto {
   /** JPEG bytes. */
   data: Buffer;
   width: number;

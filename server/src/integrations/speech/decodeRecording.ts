@@ -2,7 +2,7 @@ import { stat } from "node:fs/promises";
 import { ApiError } from "../../http/errors.ts";
 import { ProgramError, runProgram } from "../programs.ts";
 
-export const MAX_RECORDING_SECONDS = 6 * 60;
+const MAX_RECORDING_SECONDS = 6 * 60;
 // A phone stops recording slightly after its timer fires, and AAC pads the last frame.
 const DURATION_TOLERANCE_SECONDS = 5;
 const ACCEPTED_SECONDS = MAX_RECORDING_SECONDS + DURATION_TOLERANCE_SECONDS;

@@ -14,7 +14,7 @@ export interface SpeechService {
   transcribe(audioPath: string, language: string, signal: AbortSignal): Promise<string[]>;
 }
 
-export interface SpeechLimits {
+interface SpeechLimits {
   /** Transcriptions in progress in one server process. */
   maxConcurrency: number;
   /** Run time of one transcription, decoding included. */
