@@ -21,7 +21,12 @@ function listEntries(context: FakeContext): Schemas["JournalEntry"][] {
         ...insight,
         sequenceNumber,
         article: article
-          ? { title: article.title, language: article.language, authorId: article.author.id }
+          ? {
+              title: article.title,
+              language: article.language,
+              authorId: article.author.id,
+              url: article.url,
+            }
           : null,
       };
     })

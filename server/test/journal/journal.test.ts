@@ -86,6 +86,21 @@ describe("entries", () => {
     expect(await getJournal(user)).toMatchObject({ items: [{}], months: [{ ideaCount: 1 }] });
   });
 
+  it("has the link of its article", async () => {
+    const user = await createTestUser(server);
+    const article = await createTestArticle(server);
+    await createTestInsight(server, { article, user });
+    const [entry] = (await getJournal(user)).items;
+    expect(entry.article.url).toBe(`https://asimon.example/a/${article.shortCode}`);
+  });
+
+  it("has no link to the viewer's own flagged article", async () => {
+    const user = await createTestUser(server);
+    const article = await createTestArticle(server, { author: user, status: "flagged" });
+    await createTestInsight(server, { article, user });
+    expect((await getJournal(user)).items[0].article).not.toHaveProperty("url");
+  });
+
   it("keeps the topic when the article moves to another", async () => {
     const user = await createTestUser(server);
     await createJournalEntry(server, user, { topicId: "food" });

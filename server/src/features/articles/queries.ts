@@ -21,7 +21,7 @@ export function selectInsightCount(viewerId: ViewerId, articleId: Sql): Sql {
 }
 
 /** Yields the public link of the article row `alias`. */
-function selectArticleUrl(publicUrl: string, alias: string): Sql {
+export function selectArticleUrl(publicUrl: string, alias: string): Sql {
   return sql`(${publicUrl} || '/a/' || ${raw(alias)}.short_code)`;
 }
 

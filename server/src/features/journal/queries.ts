@@ -9,6 +9,8 @@ import {
   PAGE_SIZE,
   sequencePositionSchema,
 } from "../../http/pagination.ts";
+import type { Services } from "../../services.ts";
+import { selectArticleUrl } from "../articles/queries.ts";
 import { joinTranslation } from "../feed/cards.ts";
 import { listInsightColumns } from "../insights/queries.ts";
 import type { JournalEntry, JournalMonth, JournalPage, JournalQuery } from "./schemas.ts";
@@ -31,11 +33,12 @@ function isInMonths(firstDate: string, lastDate: string): Sql {
 }
 
 /** Selects the viewer's journal entries; append further conditions on the insights row `i`. */
-export function selectEntries(viewer: Viewer): Sql {
+export function selectEntries(viewer: Viewer, publicUrl: string): Sql {
   return sql`
     SELECT ${listInsightColumns("i")}, i.sequence_number AS "sequenceNumber",
-      (SELECT json_build_object('title', coalesce(t.title, a.title),
-          'language', coalesce(t.language, a.language), 'authorId', a.author_id)
+      (SELECT json_strip_nulls(json_build_object('title', coalesce(t.title, a.title),
+          'language', coalesce(t.language, a.language), 'authorId', a.author_id,
+          'url', CASE WHEN a.status = 'published' THEN ${selectArticleUrl(publicUrl, "a")} END))
         FROM articles a ${joinTranslation(viewer)}
         WHERE a.id = i.article_id AND ${isArticleReadable(viewer.id, "a")}) AS article
     FROM insights i WHERE ${isJournalEntry(viewer.id)}`;
@@ -63,13 +66,13 @@ async function listMonths(
 }
 
 export async function getJournalPage(
-  database: Queryable,
+  { database, config }: Services,
   viewer: Viewer,
   { cursor, month }: JournalQuery,
 ): Promise<JournalPage> {
   const [localDate, sequenceNumber] = decodeCursor(positionSchema, cursor) ?? ["infinity", 0];
   const entries = await database.queryRows<JournalEntry>(sql`
-    ${selectEntries(viewer)}
+    ${selectEntries(viewer, config.PUBLIC_URL)}
       AND (i.local_date, i.sequence_number) < (${localDate}, ${sequenceNumber})
       AND ${month ? isInMonths(`${month}-01`, `${month}-01`) : sql`true`}
     ORDER BY i.local_date DESC, i.sequence_number DESC LIMIT ${raw(String(PAGE_SIZE + 1))}`);

@@ -15,7 +15,7 @@ const MIN_REPEAT_INTERVAL_DAYS = 7;
  * deleted. The day's first call selects the eligible insight that was shown least recently.
  */
 export async function resurfaceEntry(
-  { database, clock }: Services,
+  { database, clock, config }: Services,
   viewer: Viewer,
   requestedDate: string,
 ): Promise<JournalEntry | null> {
@@ -38,7 +38,7 @@ export async function resurfaceEntry(
     ON CONFLICT DO NOTHING`);
 
   const entry = await database.queryRow<JournalEntry>(sql`
-    ${selectEntries(viewer)} AND i.status = 'posted' AND i.id = (
+    ${selectEntries(viewer, config.PUBLIC_URL)} AND i.status = 'posted' AND i.id = (
       SELECT insight_id FROM resurfacings
       WHERE user_id = ${viewer.id} AND local_date = ${localDate} AND NOT is_dismissed)`);
   return entry ?? null;

@@ -16,7 +16,7 @@ export const journalRoutes = [
     access: "member",
     query: journalQuerySchema,
     response: journalPageSchema,
-    handle: ({ query, viewer, services }) => getJournalPage(services.database, viewer, query),
+    handle: ({ query, viewer, services }) => getJournalPage(services, viewer, query),
   }),
 
   defineRoute({

@@ -18,7 +18,15 @@ const journalEntrySchema = z
     ...insightSchema.shape,
     sequenceNumber: z.int(),
     article: z
-      .object({ title: z.string(), language: z.string(), authorId: idSchema })
+      .object({
+        title: z.string(),
+        language: z.string(),
+        authorId: idSchema,
+        url: z
+          .string()
+          .optional()
+          .meta({ description: "The public link; absent while it would not open" }),
+      })
       .nullable()
       .meta({ description: "Null when the article is hidden or deleted" }),
   })
