@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import {
   EmptyState,
@@ -31,8 +31,14 @@ export function ModerationQueueScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t("moderation.title")} />}>
       <View style={styles.controls}>
-        <PillTabs tabs={tabs} value={kind} onChange={setKind} />
-        {query.data && <OfflineBanner />}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          <PillTabs tabs={tabs} value={kind} onChange={setKind} />
+        </ScrollView>
+        {query.data && <OfflineBanner style={styles.banner} />}
       </View>
       <QueryState
         query={query.isPlaceholderData ? { ...query, data: undefined } : query}
@@ -60,6 +66,8 @@ export function ModerationQueueScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  controls: { gap: spacing.sm, paddingBottom: spacing.md },
+  tabs: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  banner: { marginHorizontal: spacing.gutter },
   list: { gap: spacing.md },
 });

@@ -40,7 +40,7 @@ export function RemoveItemScreen({ route, navigation }: ScreenProps<"RemoveItem"
           item.targetType === "user" ? "moderation.removeUserMessage" : "moderation.removeMessage",
         )}
       </AppText>
-      <RulePicker value={ruleId} onChange={setRuleId} />
+      <RulePicker suggestedRuleId={suggestedRuleId} value={ruleId} onChange={setRuleId} />
     </Sheet>
   );
 }

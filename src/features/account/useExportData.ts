@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { format } from "date-fns/format";
 
 import { callApi, RequestCancelledError, useErrorMessage } from "@/api";
 import { useSnackbar } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { getServices } from "@/platform";
+import { getLocalDate } from "@/utils/localDate";
 
 // An account with 10,000 insights exports several megabytes.
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -12,7 +12,7 @@ const EXPORT_TIMEOUT_MS = 120_000;
 async function shareExport(title: string): Promise<void> {
   const data = await callApi((api) => api.GET("/export"), { timeoutMs: EXPORT_TIMEOUT_MS });
   await getServices().sharing.shareJsonFile({
-    fileName: `asimon-export-${format(new Date(), "yyyy-MM-dd")}.json`,
+    fileName: `asimon-export-${getLocalDate()}.json`,
     json: JSON.stringify(data, null, 2),
     title,
   });

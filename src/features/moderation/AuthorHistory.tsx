@@ -55,7 +55,7 @@ export function AuthorHistory({
               {formatDay(decision.createdAt)}
             </AppText>
           </View>
-          <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="secondary" color="onSurfaceVariant" align="content" numberOfLines={2}>
             {decision.excerpt}
           </AppText>
         </View>

@@ -66,5 +66,5 @@ export function DecisionButtons({ item, actions, compact }: DecisionButtonsProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, flexBasis: 120 },
+  button: { flexGrow: 1, flexBasis: 112 },
 });

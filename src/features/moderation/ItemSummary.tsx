@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/primitives";
 import { useDateFormatter, useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
+import { normalizeLine } from "@/utils/text";
 
 import { HighlightedText } from "./HighlightedText";
 import { ItemBadges } from "./ItemBadges";
@@ -41,7 +42,7 @@ export function ItemSummary({ item, queuedAt }: ItemSummaryProps): ReactElement 
       {title ? <AppText variant="subheading">{title}</AppText> : null}
       {text ? (
         <HighlightedText
-          text={isPreview ? text.replace(/\n+/g, " ") : text}
+          text={isPreview ? normalizeLine(text) : text}
           matchedText={matchedText}
           numberOfLines={isPreview ? ARTICLE_PREVIEW_LINE_COUNT : undefined}
         />

@@ -6,6 +6,7 @@ import { AppText } from "@/components/primitives";
 import { Card, ListGroup, ScreenTitle, SectionLabel } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
+import { normalizeLine } from "@/utils/text";
 
 import type { Removal } from "./removals";
 import { RuleRow } from "./RuleRow";
@@ -20,6 +21,7 @@ const ARTICLE_PREVIEW_LINE_COUNT = 4;
 export function RemovalSummary({ targetType, removal }: RemovalSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { title, text, ruleId, isRemoved } = removal;
+  const isPreview = targetType === "article";
   const isSuspension = isRemoved && targetType === "user";
 
   return (
@@ -37,9 +39,9 @@ export function RemovalSummary({ targetType, removal }: RemovalSummaryProps): Re
               <AppText
                 variant="insight"
                 selectable
-                numberOfLines={targetType === "article" ? ARTICLE_PREVIEW_LINE_COUNT : undefined}
+                numberOfLines={isPreview ? ARTICLE_PREVIEW_LINE_COUNT : undefined}
               >
-                {text}
+                {isPreview ? normalizeLine(text) : text}
               </AppText>
             ) : null}
           </Card>

@@ -26,7 +26,7 @@ export const notifications = defineMessages({
       article: "Your article was removed under the rule **{{rule}}**",
       insight: "Your insight was removed under the rule **{{rule}}**",
       reply: "Your reply was removed under the rule **{{rule}}**",
-      user: "Your profile was removed under the rule **{{rule}}**",
+      user: "Your profile was removed and your writing suspended under the rule **{{rule}}**",
     },
     upheld: {
       article: "**Your appeal was declined.** The article stays removed.",
@@ -66,7 +66,7 @@ export const notifications = defineMessages({
       article: "המאמר שלך הוסר לפי הכלל **{{rule}}**",
       insight: "התובנה שלך הוסרה לפי הכלל **{{rule}}**",
       reply: "התגובה שלך הוסרה לפי הכלל **{{rule}}**",
-      user: "הפרופיל שלך הוסר לפי הכלל **{{rule}}**",
+      user: "הפרופיל שלך הוסר והכתיבה הושעתה לפי הכלל **{{rule}}**",
     },
     upheld: {
       article: "**הערעור שלך נדחה.** המאמר לא יוחזר.",
