@@ -5,6 +5,7 @@ import { AppState } from "react-native";
 
 import { parseArticleLink } from "@/navigation/articleLinks";
 import { navigationRef } from "@/navigation/navigationRef";
+import { useNavigationStore } from "@/navigation/navigationStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 
 const ARTICLE_URL = "asimon://a/k3Tq9xWb";
@@ -16,6 +17,14 @@ function getStackRoutes() {
 
 function setLaunchUrl(url) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+}
+
+// Moving Date.now forward and back would leave the query persister's throttle waiting that long.
+function ageSnapshot(ageMs) {
+  const { snapshot } = useNavigationStore.getState();
+  act(() =>
+    useNavigationStore.setState({ snapshot: { ...snapshot, savedAtMs: Date.now() - ageMs } }),
+  );
 }
 
 async function reloadInHebrew(app) {
@@ -110,10 +119,9 @@ describe("state restoration", () => {
 
   it("starts at the feed when the saved state is older than 30 minutes", async () => {
     const app = await renderScreen("Rules", undefined);
-    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * 60 * 1000);
+    ageSnapshot(31 * 60 * 1000);
 
     await app.restart();
-    dateSpy.mockRestore();
 
     expect(getCurrentRouteName()).toBe("Feed");
   });
@@ -121,12 +129,11 @@ describe("state restoration", () => {
   it("resumes a screen that was open for over 30 minutes before the app was left", async () => {
     jest.mocked(AppState.addEventListener).mockClear();
     const app = await renderScreen("Rules", undefined);
-    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * 60 * 1000);
+    ageSnapshot(31 * 60 * 1000);
     const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
     await act(async () => subscriptions.forEach(([, listener]) => listener("background")));
 
     await app.restart();
-    dateSpy.mockRestore();
 
     expect(getCurrentRouteName()).toBe("Rules");
   });

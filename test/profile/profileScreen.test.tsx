@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { getCurrentRouteName, renderScreen, SAMPLE_ARTICLES, SAMPLE_USERS } from "@test/support";
+import {
+  getCurrentRouteName,
+  pressButton,
+  renderScreen,
+  SAMPLE_ARTICLES,
+  SAMPLE_USERS,
+} from "@test/support";
 
 const { member, writer } = SAMPLE_USERS;
 
@@ -14,9 +20,15 @@ async function openEditor() {
   return app;
 }
 
+// The form validates asynchronously.
+async function changeField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
 async function saveField(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  fireEvent.press(await screen.findByRole("button", { name: "Save", disabled: false }));
+  await changeField(label, text);
+  await pressButton("Save");
 }
 
 describe("a writer's profile", () => {
@@ -85,7 +97,7 @@ describe("editing one's profile", () => {
     await screen.findByText(/connection/);
     backend.api.clearFault("PATCH /me");
 
-    fireEvent.press(screen.getByRole("button", { name: "Save" }));
+    await pressButton("Save");
 
     await waitFor(() => expect(getCurrentRouteName()).toBe("Profile"));
   });
@@ -93,7 +105,7 @@ describe("editing one's profile", () => {
   it("does not save a blank name", async () => {
     await openEditor();
 
-    fireEvent.changeText(await screen.findByLabelText("Display name"), "  ");
+    await changeField("Display name", "  ");
 
     expect(await screen.findByText("Enter a name")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
@@ -101,8 +113,7 @@ describe("editing one's profile", () => {
 
   it("asks before discarding changes", async () => {
     await openEditor();
-    fireEvent.changeText(await screen.findByLabelText("Bio"), "Physiologist.");
-    await screen.findByRole("button", { name: "Save", disabled: false });
+    await changeField("Bio", "Physiologist.");
 
     fireEvent.press(screen.getByRole("button", { name: "Back" }));
 
