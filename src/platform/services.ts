@@ -103,7 +103,7 @@ export interface Services {
   tokenStorage: TokenStorage;
   fileStorage: FileStorage;
   /** Asks for access to the photo library, and resolves to whether it is granted. */
-  requestPhotoAccess?: () => Promise<boolean>;
+  requestPhotoAccess: () => Promise<boolean>;
   sharing: Sharing;
   googleSignIn: GoogleSignIn;
   layout: Layout;

@@ -40,7 +40,7 @@ export function getServerDraft(backend) {
 }
 
 export async function press(name) {
-  const button = await screen.findByRole("button", { name });
+  const button = await screen.findByRole("button", { name, disabled: false });
   // Not returned: a handler's promise may wait for a dialog that the test answers next.
   await act(async () => void fireEvent.press(button));
 }

@@ -1,11 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
-import { getServerDraft, openDraft, press } from "./composerSupport";
+import { getServerDraft, openDraft, press, typeText } from "./composerSupport";
 
 jest.mock("expo-image-picker", () => ({
-  requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock("expo-image-manipulator", () => ({
@@ -13,10 +12,9 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 
-function mockLibraryPhoto({ width = 800, height = 600, granted = true } = {}) {
+function mockLibraryPhoto({ width = 800, height = 600 } = {}) {
   const saveAsync = jest.fn(async () => ({ uri: "file:///cache/small.jpg", width, height }));
   const context = { resize: jest.fn(), renderAsync: async () => ({ width, height, saveAsync }) };
-  requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted });
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///cache/IMG_1.heic" }] });
   ImageManipulator.manipulate.mockReturnValue(context);
   return { resize: context.resize, saveAsync };
@@ -32,8 +30,8 @@ function waitForSavedPhoto(backend) {
 }
 
 it("explains denied access and offers the settings", async () => {
-  mockLibraryPhoto({ granted: false });
-  await openDraft({ step: 3 });
+  const { services } = await openDraft({ step: 3 });
+  services.requestPhotoAccess.mockResolvedValue(false);
 
   await press("Add a photo");
 
@@ -53,6 +51,17 @@ it.each([
 
   expect(resize.mock.calls).toEqual(resizeCalls);
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: "jpeg" }));
+});
+
+it("does not re-render a photo while its caption is typed", async () => {
+  mockLibraryPhoto();
+  await openDraft({ step: 3 });
+  await addPhoto();
+  const { props } = screen.getByRole("button", { name: "Remove the photo" });
+
+  typeText("Caption", "Two days old");
+
+  expect(screen.getByRole("button", { name: "Remove the photo" }).props).toBe(props);
 });
 
 it("uploads again on Retry after a failure", async () => {

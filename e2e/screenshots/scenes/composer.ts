@@ -47,6 +47,7 @@ export const scenes: Scenes = {
     await goForward(app);
     await capture("composer-takeaway");
     await goForward(app);
+    await getButton(app, t("composer.publish.article")).tap({ trial: true });
     await capture("composer-preview-card");
     await app.page.getByRole("tab", { name: t("composer.preview.article") }).tap();
     await capture("composer-preview-article");
@@ -70,6 +71,17 @@ export const scenes: Scenes = {
     upload.release();
     await waitForSave(app);
     await capture("composer-photo");
+  },
+
+  async photoDenied({ server, language, openApp, capture, t }) {
+    const user = await createTestUser(server);
+    const route = getComposerRoute(await saveServerDraft(user, SAMPLE_DRAFTS[language]));
+    const app = await openApp({ user, route });
+    await app.page.evaluate(() => localStorage.setItem("asimon.dev.photoAccess", "denied"));
+    await goForward(app);
+    await getButton(app, t("composer.photo.add")).first().tap();
+    await app.page.getByText(t("composer.photo.denied")).waitFor();
+    await capture("composer-photo-denied");
   },
 
   async problems({ server, language, openApp, capture, t }) {

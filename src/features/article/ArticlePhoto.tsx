@@ -24,10 +24,6 @@ interface ArticlePhotoProps {
 // A taller photo is shown whole inside a frame of this ratio, so that it cannot fill many screens.
 const MIN_ASPECT_RATIO = 1 / 2;
 
-export function getPhotoUrl(photoId: string): string {
-  return `${getServices().apiUrl}/photos/${photoId}`;
-}
-
 export function ArticlePhoto({
   photo,
   language,
@@ -37,7 +33,8 @@ export function ArticlePhoto({
   const styles = useStyles();
   const token = useSessionStore((state) => state.token);
   const headers = isPrivate && token ? { Authorization: `Bearer ${token}` } : undefined;
-  const source = "uri" in photo ? { uri: photo.uri } : { uri: getPhotoUrl(photo.id), headers };
+  const source =
+    "uri" in photo ? { uri: photo.uri } : { uri: getServices().getPhotoUrl(photo.id), headers };
   const aspectRatio = Math.max(MIN_ASPECT_RATIO, photo.width / photo.height);
 
   return (

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo } from "react-native";
+import type { ReactElement } from "react";
 
+import { useAnnouncement } from "@/components/primitives";
 import { ScreenHeader, ScrollScreen, StepProgress } from "@/components/shared";
+import { SuspensionNotice } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 
 import { ComposerFooter } from "./ComposerFooter";
@@ -27,7 +28,7 @@ export function Composer({ draftId }: ComposerProps): ReactElement {
   const Step = STEP_COMPONENTS[step - 1] ?? TopicStep;
   const title = t("common.stepProgress", { step, stepCount: STEP_COUNT });
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     // The key starts each step scrolled to the top.
@@ -45,6 +46,7 @@ export function Composer({ draftId }: ComposerProps): ReactElement {
       }
       footer={<ComposerFooter draftId={draftId} step={step} />}
     >
+      <SuspensionNotice />
       <SyncNotices draftId={draftId} />
       <Step draftId={draftId} />
     </ScrollScreen>

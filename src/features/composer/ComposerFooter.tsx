@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
+import { AppButton } from "@/components/primitives";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -19,10 +21,23 @@ interface ComposerFooterProps {
 export function ComposerFooter({ draftId, step }: ComposerFooterProps): ReactElement {
   const { t } = useTranslation();
   const hasTopic = useDraft(draftId, ({ content }) => content.topicId !== null);
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+
+  // The full footer would leave a small phone three lines of text above the keyboard.
+  if (isTyping && step === STEPS.body) {
+    return (
+      <View style={styles.typingBar}>
+        <View style={styles.meter}>
+          <WordMeter draftId={draftId} />
+        </View>
+        <AppButton variant="text" compact label={t("common.done")} onPress={Keyboard.dismiss} />
+      </View>
+    );
+  }
 
   return (
     <View style={styles.footer}>
-      {step >= STEPS.body && <WordMeter draftId={draftId} />}
+      {step >= STEPS.body && !isTyping && <WordMeter draftId={draftId} />}
       {step === STEPS.preview ? (
         <PublishControls draftId={draftId} />
       ) : (
@@ -39,4 +54,6 @@ export function ComposerFooter({ draftId, step }: ComposerFooterProps): ReactEle
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.md },
+  typingBar: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
+  meter: { flex: 1 },
 });

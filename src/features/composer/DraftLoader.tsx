@@ -2,21 +2,15 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, type ReactElement } from "react";
 
 import { hasErrorCode } from "@/api";
-import {
-  QueryState,
-  Screen,
-  ScreenHeader,
-  ScrollableEmptyState,
-  useSnackbar,
-} from "@/components/shared";
+import { QueryState, Screen, ScreenHeader, ScrollableEmptyState } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
 
 import { Composer } from "./Composer";
 import { ComposerSkeleton } from "./ComposerSkeleton";
-import { isContentEmpty } from "./draft/draftContent";
-import { findDraft, removeDraftIfRedundant, useHasDraft } from "./draft/draftStore";
+import { removeDraftIfRedundant, useHasDraft } from "./draft/draftStore";
 import { refreshDraft } from "./draft/draftSync";
+import { useClosingMessage } from "./useClosingMessage";
 
 interface DraftLoaderProps {
   draftId: string;
@@ -26,7 +20,6 @@ interface DraftLoaderProps {
 export function DraftLoader({ draftId }: DraftLoaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const showSnackbar = useSnackbar();
   const hasDraft = useHasDraft(draftId);
   // The result is in the draft store; the query refreshes it on focus and on reconnection.
   const { error, isFetching, refetch } = useQuery({
@@ -35,16 +28,7 @@ export function DraftLoader({ draftId }: DraftLoaderProps): ReactElement {
     staleTime: 0,
   });
 
-  useEffect(
-    () =>
-      navigation.addListener("beforeRemove", () => {
-        const draft = findDraft(draftId);
-        const isKept = draft && !draft.isPublished && !isContentEmpty(draft.content);
-        if (isKept) showSnackbar(t("composer.save.keptInList"));
-      }),
-    [draftId, navigation, showSnackbar, t],
-  );
-
+  useClosingMessage(draftId);
   useEffect(() => () => removeDraftIfRedundant(draftId), [draftId]);
 
   if (hasDraft) return <Composer draftId={draftId} />;

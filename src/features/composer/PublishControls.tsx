@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 
 import { useErrorMessage, type Schemas } from "@/api";
 import { Notice } from "@/components/shared";
@@ -17,6 +17,9 @@ interface PublishControlsProps {
   draftId: string;
 }
 
+// Publish appears where Next was, so the second tap of a double tap on Next must not reach it.
+const DOUBLE_TAP_MS = 400;
+
 export function PublishControls({ draftId }: PublishControlsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -27,6 +30,12 @@ export function PublishControls({ draftId }: PublishControlsProps): ReactElement
   const [isEdit] = useState(isPublished);
   const [problem, setProblem] = useState<PublishProblem>();
   const publication = useMutation({ mutationFn: () => publishDraft(draftId) });
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function showConfirmation(article: Schemas["Article"] | null): void {
     if (!article) return;
@@ -65,6 +74,7 @@ export function PublishControls({ draftId }: PublishControlsProps): ReactElement
       )}
       <StepButtons
         label={t(isEdit ? "composer.publish.changes" : "composer.publish.article")}
+        disabled={!isEnabled}
         loading={publication.isPending}
         onPress={publish}
         onBack={() => updateDraft(draftId, { step: STEPS.takeaway })}

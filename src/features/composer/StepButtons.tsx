@@ -5,6 +5,8 @@ import { AppButton } from "@/components/primitives";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
+import { useAndroidBack } from "./useAndroidBack";
+
 interface StepButtonsProps extends ComponentProps<typeof AppButton> {
   /** Without it there is no Back button. */
   onBack?: () => void;
@@ -13,6 +15,7 @@ interface StepButtonsProps extends ComponentProps<typeof AppButton> {
 /** Back, and the step's main button, which takes the other props. */
 export function StepButtons({ onBack, ...mainProps }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
+  useAndroidBack(mainProps.loading ? undefined : onBack);
 
   return (
     <View style={styles.row}>

@@ -3,9 +3,9 @@ import { useEffect } from "react";
 
 import { queryClient } from "@/api";
 import type { UiLanguage } from "@/constants";
-import { getPhotoUrl } from "@/features/article/ArticlePhoto";
 import { getArticleQueryOptions } from "@/features/article/queries";
 import { useTranslation } from "@/i18n";
+import { getServices } from "@/platform";
 
 import { OFFLINE_CARD_COUNT, type Card } from "./queries";
 
@@ -26,7 +26,7 @@ async function prefetchArticles(
       .catch(() => undefined);
     if (!article || index >= PHOTO_PREFETCH_CARD_COUNT) continue;
     for (const { photo } of article.sections) {
-      if (photo) void Image.prefetch(getPhotoUrl(photo.id), "disk");
+      if (photo) void Image.prefetch(getServices().getPhotoUrl(photo.id), "disk");
     }
   }
 }

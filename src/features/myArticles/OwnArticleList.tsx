@@ -10,6 +10,7 @@ import {
   QueryState,
   SectionLabel,
 } from "@/components/shared";
+import { SuspensionNotice } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
@@ -65,6 +66,7 @@ export function OwnArticleList(): ReactElement {
             query={query}
             data={items}
             renderItem={renderItem}
+            ListHeaderComponent={SuspensionNotice}
             ListEmptyComponent={
               <EmptyState
                 icon="feather"

@@ -1,5 +1,5 @@
-import { StatusBar } from "expo-status-bar";
 import { useKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 

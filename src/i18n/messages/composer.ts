@@ -72,6 +72,7 @@ export const composer = defineMessages({
       title: "The title needs {{min}}–{{max}} characters.",
       teaser: "The teaser needs {{min}}–{{max}} characters.",
       wordCount: "An article needs {{min}}–{{max}} words. Yours has {{wordCount}}.",
+      sectionCount: "An article can have up to {{max}} sections.",
       caption: "A caption can have up to {{max}} characters.",
       takeaway: "End with a takeaway of up to {{max}} characters.",
     },
@@ -99,8 +100,9 @@ export const composer = defineMessages({
     save: {
       saving: "Saving…",
       saved: "Saved",
-      localOnly: "Saved on this phone",
+      localOnly: "Saved on phone",
       keptInList: "Draft saved in Your articles",
+      keptUnpublished: "Changes saved, but not published yet",
     },
     sync: {
       merged: "You also changed this draft on another device. We kept the text from both.",
@@ -182,7 +184,8 @@ export const composer = defineMessages({
       topic: "קודם צריך לבחור נושא.",
       title: "הכותרת צריכה לכלול בין {{min}} ל־{{max}} תווים.",
       teaser: "התקציר צריך לכלול בין {{min}} ל־{{max}} תווים.",
-      wordCount: "מאמר צריך לכלול בין {{min}} ל־{{max}} מילים. בשלך יש {{wordCount}}.",
+      wordCount: "מאמר צריך לכלול בין {{min}} ל־{{max}} מילים. כרגע יש בו {{wordCount}}.",
+      sectionCount: "מאמר יכול לכלול עד {{max}} קטעים.",
       caption: "כיתוב יכול לכלול עד {{max}} תווים.",
       takeaway: "צריך לסיים בשורה תחתונה של עד {{max}} תווים.",
     },
@@ -199,7 +202,7 @@ export const composer = defineMessages({
       },
       edit: { title: "השינויים פורסמו", subtitle: "התאריך, הנתונים והחשיפה של המאמר נשמרים." },
       flagged: "המאמר יישאר מוסתר עד שצוות הבקרה יבדוק אותו.",
-      removed: "המאמר עדיין מוסר. אפשר לערער דרך ״המאמרים שלך״.",
+      removed: "ההסרה של המאמר נשארת בתוקף. אפשר לערער ב״המאמרים שלך״.",
       reachLabel: "איך הוא מגיע לקהל",
       reach:
         "תחילה הוא יוצג ל־{{readerCount}} אנשים שבחרו בנושא {{topic}}. בכל פעם שמספיק מהם קוראים עד הסוף, הקהל גדל פי ארבעה.",
@@ -212,6 +215,7 @@ export const composer = defineMessages({
       saved: "נשמר",
       localOnly: "נשמר בטלפון",
       keptInList: "הטיוטה נשמרה ב״המאמרים שלך״",
+      keptUnpublished: "השינויים נשמרו, אבל עוד לא פורסמו",
     },
     sync: {
       merged: "שינית את הטיוטה גם במכשיר אחר. שמרנו את הטקסט משניהם.",

@@ -46,7 +46,7 @@ export const speech = defineMessages({
     },
     review: {
       title: "Check each part",
-      subtitle: "These are only your words. Fix anything we misheard.",
+      subtitle: "These are your own words. Fix anything we misheard.",
       unsorted: "We couldn't tell the parts apart, so everything is in the body.",
       emptyPart: "Write it here, or later",
       typed: "You typed: “{{text}}”",
@@ -106,7 +106,7 @@ export const speech = defineMessages({
     },
     review: {
       title: "בדיקה של כל חלק",
-      subtitle: "אלה רק המילים שלך. אם לא שמענו משהו נכון, זה הזמן לתקן.",
+      subtitle: "אלה המילים שלך, בלי תוספות. אם לא שמענו משהו נכון, זה הזמן לתקן.",
       unsorted: "לא הצלחנו להפריד בין החלקים, אז הכול נמצא בגוף המאמר.",
       emptyPart: "אפשר לכתוב כאן, או אחר כך",
       typed: "הקלדת: ״{{text}}״",

@@ -47,6 +47,10 @@ export function createEmptyContent(language: string): DraftContent {
   return { topicId: null, language, title: "", teaser: "", sections, takeaway: "" };
 }
 
+export function findSection(content: DraftContent, sectionKey: string): DraftSection | undefined {
+  return content.sections.find(({ key }) => key === sectionKey);
+}
+
 export function isSectionEmpty({ text, photo }: DraftSection): boolean {
   return !photo && normalizeLine(text) === "";
 }

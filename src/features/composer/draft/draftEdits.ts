@@ -15,10 +15,6 @@ function getSections(id: string): DraftSection[] {
   return findDraft(id)?.content.sections ?? [];
 }
 
-export function findSection(id: string, sectionKey: string): DraftSection | undefined {
-  return getSections(id).find(({ key }) => key === sectionKey);
-}
-
 export function editSection(id: string, sectionKey: string, changes: Partial<DraftSection>): void {
   const sections = getSections(id).map((section) =>
     section.key === sectionKey ? { ...section, ...changes } : section,

@@ -12,6 +12,7 @@ import {
   type LocalDraft,
 } from "./draftStore";
 import { mergeDrafts } from "./mergeDrafts";
+import { STEPS } from "./publishProblems";
 import { setSaveFailure } from "./syncStatusStore";
 
 export const OWN_ARTICLES_KEY = ["ownArticles"] as const;
@@ -34,7 +35,7 @@ export async function pullDraft(id: string): Promise<void> {
 
   const draft = findDraft(id);
   if (!draft) {
-    createDraft(remoteContent, { id, step: 2, ...serverFields, updatedAtMs: 0 });
+    createDraft(remoteContent, { id, step: STEPS.title, ...serverFields, updatedAtMs: 0 });
     return;
   }
   const content = mergeDrafts(draft.savedPayload ?? savedPayload, draft.content, remoteContent);

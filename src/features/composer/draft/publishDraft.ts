@@ -9,7 +9,13 @@ import { OWN_ARTICLES_KEY, pullDraft, pushDraft, runExclusively } from "./draftS
 
 /** Marks everything that shows the article as stale, after it was published or deleted. */
 export function invalidateArticleQueries(id: string): void {
-  for (const queryKey of [OWN_ARTICLES_KEY, getArticleKey(id), ["profile"], ["stats"]]) {
+  for (const queryKey of [
+    OWN_ARTICLES_KEY,
+    getArticleKey(id),
+    ["profile"],
+    ["stats"],
+    ["journal"],
+  ]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }

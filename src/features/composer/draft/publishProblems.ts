@@ -2,7 +2,7 @@ import { ARTICLE_WORD_LIMITS, TEXT_LIMITS } from "@/constants";
 import type { Translate } from "@/i18n";
 import { isLengthValid } from "@/utils/text";
 
-import { countDraftWords, listPhotos, type DraftContent } from "./draftContent";
+import { countDraftWords, listPhotos, MAX_SECTION_COUNT, type DraftContent } from "./draftContent";
 
 export const STEPS = { topic: 1, title: 2, body: 3, takeaway: 4, preview: 5 } as const;
 
@@ -12,7 +12,7 @@ export interface PublishProblem {
   message: string;
 }
 
-export function isWordCountValid(wordCount: number): boolean {
+function isWordCountValid(wordCount: number): boolean {
   return wordCount >= ARTICLE_WORD_LIMITS.min && wordCount <= ARTICLE_WORD_LIMITS.max;
 }
 
@@ -35,6 +35,12 @@ export function listPublishProblems(content: DraftContent, t: Translate): Publis
       step: STEPS.body,
       isValid: isWordCountValid(wordCount),
       message: t("composer.problems.wordCount", { ...ARTICLE_WORD_LIMITS, wordCount }),
+    },
+    {
+      step: STEPS.body,
+      // A merge or a spoken body can add sections past the limit.
+      isValid: content.sections.length <= MAX_SECTION_COUNT,
+      message: t("composer.problems.sectionCount", { max: MAX_SECTION_COUNT }),
     },
     {
       step: STEPS.body,

@@ -1,10 +1,11 @@
 import { onlineManager, useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "@/components/primitives";
 import { Notice } from "@/components/shared";
 import { useTranslation } from "@/i18n";
+import { spacing } from "@/theme";
 
 import { editSection } from "../draft/draftEdits";
 import { PermissionNotice } from "../PermissionNotice";
@@ -28,7 +29,7 @@ export function AddPhotoButton({ draftId, sectionKey }: AddPhotoButtonProps): Re
   });
 
   return (
-    <>
+    <View style={styles.container}>
       {picking.data === "denied" && <PermissionNotice message={t("composer.photo.denied")} />}
       {picking.isError && <Notice tone="error" message={t("errors.codes.photo_invalid")} />}
       <AppButton
@@ -40,10 +41,11 @@ export function AddPhotoButton({ draftId, sectionKey }: AddPhotoButtonProps): Re
         onPress={() => picking.mutate()}
         style={styles.button}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { paddingTop: spacing.xs },
   button: { alignSelf: "flex-start" },
 });

@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
-import { AppIconButton, AppTextInput } from "@/components/primitives";
+import { AppIconButton } from "@/components/primitives";
 import { useConfirmation } from "@/components/shared";
-import { TEXT_LIMITS } from "@/constants";
 import { ArticlePhoto } from "@/features/article/ArticlePhoto";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
+import { findSection } from "../draft/draftContent";
 import { editSection } from "../draft/draftEdits";
-import { useDraft } from "../draft/draftStore";
+import { useDraft, type LocalDraft } from "../draft/draftStore";
 import { AddPhotoButton } from "./AddPhotoButton";
+import { CaptionInput } from "./CaptionInput";
 import { PhotoUploadStatus } from "./PhotoUploadStatus";
 import { toDisplayedPhoto } from "./toDisplayedPhoto";
 
@@ -24,9 +26,13 @@ export function SectionPhoto({ draftId, sectionKey }: SectionPhotoProps): ReactE
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const language = useDraft(draftId, ({ content }) => content.language);
+  // Without its caption, so that typing one does not re-render the image.
   const photo = useDraft(
     draftId,
-    ({ content }) => content.sections.find(({ key }) => key === sectionKey)?.photo,
+    useShallow(({ content }: LocalDraft) => {
+      const sectionPhoto = findSection(content, sectionKey)?.photo;
+      return sectionPhoto && { ...sectionPhoto, caption: "" };
+    }),
   );
 
   if (!photo) return <AddPhotoButton draftId={draftId} sectionKey={sectionKey} />;
@@ -44,11 +50,7 @@ export function SectionPhoto({ draftId, sectionKey }: SectionPhotoProps): ReactE
   return (
     <View style={styles.figure}>
       <View>
-        <ArticlePhoto
-          photo={toDisplayedPhoto({ ...photo, caption: "" })}
-          language={language}
-          isPrivate
-        />
+        <ArticlePhoto photo={toDisplayedPhoto(photo)} language={language} isPrivate />
         <View style={styles.removeButton}>
           <AppIconButton
             icon="close"
@@ -62,21 +64,7 @@ export function SectionPhoto({ draftId, sectionKey }: SectionPhotoProps): ReactE
       {photo.id === null && photo.fileKey !== null && (
         <PhotoUploadStatus draftId={draftId} fileKey={photo.fileKey} />
       )}
-      <AppTextInput
-        label={t("composer.photo.caption")}
-        isLabelHidden
-        placeholder={t("composer.photo.captionPlaceholder")}
-        variant="secondary"
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        language={language}
-        limits={TEXT_LIMITS.caption}
-        value={photo.caption}
-        onChangeText={(caption) =>
-          editSection(draftId, sectionKey, { photo: { ...photo, caption } })
-        }
-      />
+      <CaptionInput draftId={draftId} sectionKey={sectionKey} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat, type ImageResult } from "expo-image-manipulator";
-import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { getServices } from "@/platform";
 
@@ -23,13 +23,13 @@ async function compressPhoto(uri: string): Promise<ImageResult> {
 
 /** Asks for access and a photo, and keeps a compressed copy. Rejects if it cannot be decoded. */
 export async function pickPhoto(): Promise<DraftPhoto | "denied" | "cancelled"> {
-  const permission = await requestMediaLibraryPermissionsAsync();
-  if (!permission.granted) return "denied";
+  const { requestPhotoAccess, fileStorage } = getServices();
+  if (!(await requestPhotoAccess())) return "denied";
 
   const asset = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets?.[0];
   if (!asset) return "cancelled";
 
   const { uri, width, height } = await compressPhoto(asset.uri);
-  const fileKey = await getServices().fileStorage.keepFile(uri);
+  const fileKey = await fileStorage.keepFile(uri);
   return { id: null, fileKey, width, height, caption: "" };
 }

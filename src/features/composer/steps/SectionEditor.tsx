@@ -6,8 +6,9 @@ import { useConfirmation } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing } from "@/theme";
 
-import { isSectionEmpty } from "../draft/draftContent";
-import { findSection, moveSection, removeSection } from "../draft/draftEdits";
+import { findSection, isSectionEmpty } from "../draft/draftContent";
+import { moveSection, removeSection } from "../draft/draftEdits";
+import { findDraft } from "../draft/draftStore";
 import { SectionPhoto } from "../photos/SectionPhoto";
 import { SectionTextInput } from "./SectionTextInput";
 
@@ -34,7 +35,8 @@ export function SectionEditor({
   const label = t("composer.section.label", { number });
 
   async function confirmRemoval(): Promise<void> {
-    const section = findSection(draftId, sectionKey);
+    const content = findDraft(draftId)?.content;
+    const section = content && findSection(content, sectionKey);
     const canRemove =
       (section && isSectionEmpty(section)) ||
       (await requestConfirmation({

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from "react";
 
 import { AppTextInput } from "@/components/primitives";
 
+import { findSection } from "../draft/draftContent";
 import { editSection } from "../draft/draftEdits";
 import { useDraft } from "../draft/draftStore";
 
@@ -17,10 +18,7 @@ export function SectionTextInput({
   ...props
 }: SectionTextInputProps): ReactElement {
   const language = useDraft(draftId, ({ content }) => content.language);
-  const value = useDraft(
-    draftId,
-    ({ content }) => content.sections.find(({ key }) => key === sectionKey)?.text ?? "",
-  );
+  const value = useDraft(draftId, ({ content }) => findSection(content, sectionKey)?.text ?? "");
 
   return (
     <AppTextInput
