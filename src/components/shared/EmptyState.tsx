@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { AppButton, AppIcon, AppText } from "@/components/primitives";
 import { spacing, useAppTheme, type IconName } from "@/theme";
@@ -20,6 +26,9 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
+// Above this text scale the ring is left out, because the text alone fills a small screen.
+const MAX_RING_FONT_SCALE = 1.5;
+
 /** Fills and centers in a scrolling parent. Outside of one, use `ScrollableEmptyState`. */
 export function EmptyState({
   icon,
@@ -33,10 +42,11 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
   const { content, background } = TONE_COLORS[tone];
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.container, style]}>
-      {!isRingHidden && (
+      {!isRingHidden && fontScale <= MAX_RING_FONT_SCALE && (
         <Ring size={132} thickness={31} color={colors[background]}>
           <AppIcon name={icon} size={36} color={content} />
         </Ring>

@@ -33,7 +33,7 @@ export const feed = defineMessages({
       message: "Tap Follow on an article you liked, and you'll see what its writer publishes next.",
     },
     followingGuest: {
-      title: "Keep up with the writers you like.",
+      title: "Never miss a writer's next idea.",
       message: "Sign in to follow writers and see their new ideas here.",
     },
   },
