@@ -6,16 +6,21 @@ import { ArticleSkeleton } from "@/features/article/ArticleSkeleton";
 import { ArticleUnavailable } from "@/features/article/ArticleUnavailable";
 import { ArticleView } from "@/features/article/ArticleView";
 import { useArticleQuery } from "@/features/article/queries";
+import { UnsendableInsightCard } from "@/features/insight";
 import type { ScreenProps } from "@/navigation";
 
 export function ArticleScreen({ route }: ScreenProps<"Article">): ReactElement {
-  const query = useArticleQuery(route.params.articleId);
+  const { articleId } = route.params;
+  const query = useArticleQuery(articleId);
   // The cache keeps an article after the server has stopped serving it.
   const isUnavailable = hasErrorCode(query.error, "article_unavailable");
 
   if (query.data && !isUnavailable) return <ArticleView key={query.data.id} article={query.data} />;
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen
+      header={<ScreenHeader />}
+      footer={isUnavailable && <UnsendableInsightCard articleId={articleId} />}
+    >
       {isUnavailable ? (
         <ArticleUnavailable />
       ) : (

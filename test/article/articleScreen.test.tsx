@@ -219,3 +219,14 @@ it("stops showing a cached article once the server hides it", async () => {
   expect(await screen.findByText("This article is no longer available")).toBeOnTheScreen();
   expect(screen.queryByText(health.takeaway)).toBeNull();
 });
+
+it("keeps a typed insight reachable after the server hides its article", async () => {
+  const { backend } = await openArticle(health, { user: member });
+  fireEvent.changeText(screen.getByDisplayValue(""), "Timing matters more than effort.");
+  backend.state.articles[0].status = "removed";
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ["article"] }));
+
+  await screen.findByText("This article is no longer available");
+  expect(screen.getByText("Timing matters more than effort.")).toBeOnTheScreen();
+});
