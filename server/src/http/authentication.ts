@@ -46,6 +46,10 @@ async function findViewer({ database, clock }: Services, token: string): Promise
   return user ? { ...user, tokenHash } : null;
 }
 
+export function createAccountDeletedError(): ApiError {
+  return new ApiError("account_deleted", "the account is deleted; call POST /me/restore first");
+}
+
 export async function requireViewer(
   services: Services,
   token: string | undefined,
@@ -58,9 +62,7 @@ export async function requireViewer(
       "the bearer token is missing, unknown or expired",
     );
   }
-  if (access !== "session" && viewer.isDeleted) {
-    throw new ApiError("account_deleted", "the account is deleted; call POST /me/restore first");
-  }
+  if (access !== "session" && viewer.isDeleted) throw createAccountDeletedError();
   if (access === "moderator" && viewer.role !== "moderator") {
     throw new ApiError("moderator_required", `role must be moderator, received ${viewer.role}`);
   }

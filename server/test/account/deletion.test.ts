@@ -1,3 +1,4 @@
+import sql from "sql-template-tag";
 import { describe, expect, it } from "vitest";
 import { DAY_MS } from "../../src/clock.ts";
 import { purgeDeletedAccounts } from "../../src/features/account/jobs.ts";
@@ -11,7 +12,7 @@ import {
   createTestUser,
   type TestUser,
 } from "../support/factories.ts";
-import { createDiscussion, getDiscussion } from "../support/posts.ts";
+import { createDiscussion, getDiscussion, postInsight, postReply } from "../support/posts.ts";
 import { openSubscribedSocket } from "../support/socket.ts";
 import { useTestServer } from "../support/useTestServer.ts";
 
@@ -91,6 +92,26 @@ describe("DELETE /me", () => {
     await author.delete("/me");
 
     expect((await client.waitForFrame(({ id }) => id === reply.id)).status).toBe("deleted");
+  });
+
+  it("erases what the member sends at the same time", async () => {
+    const otherArticle = await createTestArticle(server);
+    const discussions = await createMany(10, () => createDiscussion(server));
+
+    for (const { author, reader } of discussions) {
+      await Promise.all([
+        author.delete("/me").expect(204),
+        postInsight(author, otherArticle, { text: "A late insight." }),
+        postReply(author, reader.insight, { text: "A late reply." }),
+        author.patch("/me", { bio: "A late bio." }),
+      ]);
+    }
+
+    const lateTexts = await server.database.queryRows(sql`
+      SELECT text FROM (
+        SELECT text FROM insights UNION SELECT text FROM replies UNION SELECT bio FROM users
+      ) stored WHERE text LIKE 'A late %'`);
+    expect(lateTexts).toEqual([]);
   });
 
   it("succeeds at the same time for members who replied to each other", async () => {

@@ -62,7 +62,7 @@ export async function purgeExpiredAccount(
     WHERE is_hidden AND deleted_at <= ${deletedBefore} AND (${condition}) LIMIT 1 FOR UPDATE`);
   if (!user) return false;
 
-  // A write that was in flight during the deletion can have committed after it.
+  // A post that outlived the deletion would violate a constraint below, and stop every purge.
   await erasePosts(transaction, user.id);
   const articles = await transaction.queryRows<{ id: string }>(sql`
     SELECT id FROM articles WHERE author_id = ${user.id}`);

@@ -1,9 +1,11 @@
 import sql from "sql-template-tag";
 import type { Queryable } from "../../database/database.ts";
+import { createAccountDeletedError } from "../../http/authentication.ts";
 import { ApiError, assertRevision } from "../../http/errors.ts";
 import type { Services } from "../../services.ts";
 import { createArticleUnavailableError } from "../articles/queries.ts";
 import { followDiscussion, unfollowDiscussion } from "../follows/queries.ts";
+import { lockActiveUser } from "../me/queries.ts";
 import { clampLocalDate } from "./localDate.ts";
 import {
   EDIT_WINDOW_MINUTES,
@@ -53,6 +55,8 @@ export function createInsight(
   const now = clock.getNow();
   const localDate = clampLocalDate(input.localDate, now);
   return database.runTransaction(async (transaction) => {
+    if (!(await transaction.queryRow(lockActiveUser(input.userId))))
+      throw createAccountDeletedError();
     const insight = await insertInsight(transaction, { ...input, localDate }, now);
     if (!insight) return resolveRefusedInsert(transaction, input);
     await followDiscussion(transaction, input.userId, input.articleId, now);

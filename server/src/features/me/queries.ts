@@ -1,5 +1,6 @@
 import sql, { type Sql } from "sql-template-tag";
 import type { Queryable } from "../../database/database.ts";
+import { createAccountDeletedError } from "../../http/authentication.ts";
 import type { Me, MeUpdate } from "./schemas.ts";
 
 /** Days after deletion in which an account can be restored. */
@@ -15,16 +16,26 @@ export function getMe(database: Queryable, userId: string): Promise<Me> {
   return database.queryRequiredRow(sql`SELECT ${meColumns} FROM users WHERE id = ${userId}`);
 }
 
-export function updateMe(database: Queryable, userId: string, update: MeUpdate): Promise<Me> {
-  return database.queryRequiredRow(sql`
+/**
+ * Selects the user's row unless the account is deleted. The lock makes a deletion wait for the
+ * caller's write, so that it erases that too.
+ */
+export function lockActiveUser(userId: string): Sql {
+  return sql`SELECT FROM users WHERE id = ${userId} AND deleted_at IS NULL FOR SHARE`;
+}
+
+export async function updateMe(database: Queryable, userId: string, update: MeUpdate): Promise<Me> {
+  const me = await database.queryRow<Me>(sql`
     UPDATE users SET
       display_name = coalesce(${update.displayName}, display_name),
       bio = coalesce(${update.bio}, bio),
       ui_language = coalesce(${update.uiLanguage}, ui_language),
       topics = coalesce(${update.topics}, topics),
       translations_on = coalesce(${update.translationsOn}, translations_on)
-    WHERE id = ${userId}
+    WHERE id = ${userId} AND deleted_at IS NULL
     RETURNING ${meColumns}`);
+  if (!me) throw createAccountDeletedError();
+  return me;
 }
 
 /** Returns undefined when the restore period has ended. */

@@ -6,7 +6,7 @@ import {
   isThreadVisible,
   selectAccessInsightId,
 } from "../../database/visibility.ts";
-import { selectAuthor } from "../me/queries.ts";
+import { lockActiveUser, selectAuthor } from "../me/queries.ts";
 import type { NewReply, Reply } from "./schemas.ts";
 
 /** The columns of a `Reply`, from the replies row `alias`. */
@@ -50,7 +50,7 @@ export function insertReply(
     SELECT ${id}, ${userId}, a.id, parent.id, access.id, ${text}, 'pending', ${now}
     FROM insights parent JOIN articles a ON a.id = parent.article_id,
       LATERAL ${selectAccessInsightId(userId, sql`a.id`)} access
-    WHERE parent.id = ${insightId}
+    WHERE parent.id = ${insightId} AND EXISTS (${lockActiveUser(userId)})
       AND ${isArticlePublic(userId, "a")} AND ${isThreadVisible(userId, "parent")}
     ON CONFLICT DO NOTHING
     RETURNING ${listReplyColumns("r")}`);
