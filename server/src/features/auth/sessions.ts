@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from "../../clock.ts";
 import type { Queryable } from "../../database/database.ts";
 import { hashSecret } from "../../http/authentication.ts";
 
-const SESSION_LIFETIME_MS = 90 * DAY_MS;
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession(
