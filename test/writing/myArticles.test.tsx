@@ -23,6 +23,14 @@ it("opens an article's stats", async () => {
   expect(getCurrentRouteName()).toBe("ArticleStats");
 });
 
+it("offers sign-in when there is no session", async () => {
+  await openList({ user: undefined });
+
+  await press("Sign in");
+
+  expect(getCurrentRouteName()).toBe("SignIn");
+});
+
 it("marks an article whose changes are not published", async () => {
   await openList();
   await press(`Edit ${title}`);

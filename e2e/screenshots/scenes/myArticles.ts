@@ -35,6 +35,12 @@ export const scenes: Scenes = {
     await capture("my-articles-moderated");
   },
 
+  async signedOut({ openApp, capture, t }) {
+    const { page } = await openApp({ route });
+    await page.getByText(t("myArticles.signedOutTitle")).waitFor();
+    await capture("my-articles-signed-out");
+  },
+
   async requestStates({ server, openApp, capture, captureRequestStates, t }) {
     const options = { user: await createTestUser(server), route };
     await captureRequestStates("my-articles", "/me/articles", options);

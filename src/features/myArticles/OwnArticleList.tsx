@@ -8,10 +8,13 @@ import {
   OfflineBanner,
   PagedList,
   QueryState,
+  ScrollableEmptyState,
   SectionLabel,
 } from "@/components/shared";
 import { SuspensionNotice } from "@/features/safety";
+import { useRequireSignIn } from "@/features/signIn";
 import { useTranslation } from "@/i18n";
+import { useIsSignedIn } from "@/stores/sessionStore";
 import { spacing } from "@/theme";
 
 import { OwnArticleCard } from "./OwnArticleCard";
@@ -27,6 +30,8 @@ function getGroup(item: OwnArticle | undefined): "drafts" | "articles" | undefin
 export function OwnArticleList(): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const isSignedIn = useIsSignedIn();
+  const requireSignIn = useRequireSignIn();
   const query = useOwnArticlesQuery();
   const { data, error, isFetching, refetch } = query;
   const serverItems = data?.pages.flatMap((page) => page.items) ?? [];
@@ -43,6 +48,18 @@ export function OwnArticleList(): ReactElement {
         )}
         <OwnArticleCard item={item} />
       </View>
+    );
+  }
+
+  // The session can expire while this screen is open or being restored.
+  if (!isSignedIn) {
+    return (
+      <ScrollableEmptyState
+        icon="feather"
+        title={t("myArticles.signedOutTitle")}
+        message={t("myArticles.signedOutMessage")}
+        action={{ label: t("common.signIn"), onPress: () => requireSignIn() }}
+      />
     );
   }
 

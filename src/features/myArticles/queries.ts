@@ -13,6 +13,7 @@ import {
   runExclusively,
 } from "@/features/composer/draft/draftSync";
 import { invalidateArticleQueries } from "@/features/composer/draft/publishDraft";
+import { useIsSignedIn } from "@/stores/sessionStore";
 
 interface OwnArticlePage {
   items: Schemas["OwnArticle"][];
@@ -28,6 +29,7 @@ export function useOwnArticlesQuery(): UseInfiniteQueryResult<InfiniteData<OwnAr
       callApi((api) => api.GET("/me/articles", { params: { query: { cursor } } }), { signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    enabled: useIsSignedIn(),
     // Refetch on every return to the screen, and not for each autosave of a composer above it.
     staleTime: 0,
     subscribed: useIsFocused(),

@@ -8,6 +8,8 @@ export const myArticles = defineMessages({
     articles: "Articles",
     emptyTitle: "Your ideas will collect here",
     emptyMessage: "Know one thing worth knowing? Five short steps turn it into an article.",
+    signedOutTitle: "Your writing is safe",
+    signedOutMessage: "Sign in again to see your drafts and articles.",
     offline: "You're offline. You can keep writing.",
     status: {
       draft: "Draft",
@@ -47,6 +49,8 @@ export const myArticles = defineMessages({
     articles: "מאמרים",
     emptyTitle: "הרעיונות שלך ייאספו כאן",
     emptyMessage: "יש לך משהו ששווה לדעת? חמישה שלבים קצרים יהפכו אותו למאמר.",
+    signedOutTitle: "מה שכתבת שמור",
+    signedOutMessage: "כדי לראות את הטיוטות והמאמרים שלך צריך להיכנס שוב.",
     offline: "אין חיבור. אפשר להמשיך לכתוב.",
     status: { draft: "טיוטה", published: "פורסם", flagged: "ממתין לבדיקה", removed: "הוסר" },
     unpublishedChanges: "שינויים שלא פורסמו",
