@@ -64,7 +64,11 @@ export function DiscussionScreen({ route }: ScreenProps<"Discussion">): ReactEle
       footer={canReply ? replyBox : readOnlyFooter}
       footerStyle={state !== "locked" && styles.bar}
     >
-      <DiscussionList ref={listRef} discussion={discussion} onReply={startReply} />
+      <DiscussionList
+        ref={listRef}
+        discussion={discussion}
+        onReply={canReply && !isEditingInsight ? startReply : undefined}
+      />
       <DiscussionNotices discussion={discussion} />
     </Screen>
   );

@@ -48,3 +48,7 @@ export function useIsSignedIn(): boolean {
 export function useIsSessionExpired(): boolean {
   return useSessionStore((state) => state.user === null && state.accountId !== null);
 }
+
+export function useIsSuspended(): boolean {
+  return useSessionStore((state) => Boolean(state.user?.suspensionRuleId));
+}

@@ -89,6 +89,24 @@ it("does not render the list while the user types", async () => {
   expect(listRows).not.toHaveBeenCalled();
 });
 
+it("tells a suspended member why, in place of the reply box", async () => {
+  const user = { ...SAMPLE_USERS.member, suspensionRuleId: "advertising" };
+
+  await openDiscussion(createBackend([createOwnInsight()]), user);
+
+  expect(await screen.findByText(/Your writing is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Write a reply")).toBeNull();
+});
+
+it("offers no Reply while the viewer edits their insight", async () => {
+  await openDiscussion();
+  await waitForDiscussion();
+
+  await pressButton("Edit");
+
+  expect(screen.queryByRole("button", { name: "Reply to Noam Levi" })).toBeNull();
+});
+
 it("tells the author that a flagged reply waits for review", async () => {
   await openDiscussion();
   await waitForDiscussion();

@@ -108,6 +108,13 @@ it("does not render the section around the box while the user types", async () =
   expect(useViewerInsight).not.toHaveBeenCalled();
 });
 
+it("tells a suspended member why, in place of the box", async () => {
+  await openArticle({ user: { ...SAMPLE_USERS.member, suspensionRuleId: "advertising" } });
+
+  expect(await screen.findByText(/Your writing is suspended/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Your insight")).toBeNull();
+});
+
 it("keeps the draft across a restart", async () => {
   const { restart } = await openArticle();
   await typeInsight(TEXT);

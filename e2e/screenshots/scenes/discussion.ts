@@ -164,6 +164,24 @@ export const scenes: Scenes = {
     await capture("discussion-expired-session");
   },
 
+  async suspended({ server, openApp, capture, language, t }) {
+    const texts = TEXTS[language];
+    const user = await createTestUser(server, {
+      uiLanguage: language,
+      suspensionRuleId: "advertising",
+    });
+    const article = await createTestArticle(server, { language, title: texts.title });
+    const params = { articleId: article.id, focusInsight: true };
+    const { page } = await openApp({ user, route: { name: "Article", params } });
+    await page.getByText(t("rules.advertising.name")).waitFor();
+    await capture("insight-suspended");
+
+    await createTestInsight(server, { article, user, text: texts.insight });
+    const app = await openApp({ user, route: toRoute(article) });
+    await getVisibleText(app, t("rules.advertising.name")).waitFor();
+    await capture("discussion-suspended");
+  },
+
   async writer({ loadSample, openApp, capture, t }) {
     const { reader, ownArticle } = await loadSample();
     const app = await openApp({ user: reader, route: toRoute(ownArticle) });

@@ -21,7 +21,8 @@ export interface DiscussionListHandle {
 interface DiscussionListProps {
   ref: Ref<DiscussionListHandle>;
   discussion: Discussion;
-  onReply: (insightId: string) => void;
+  /** Undefined while there is no reply box. */
+  onReply: ((insightId: string) => void) | undefined;
 }
 
 // The scroll offset follows the first visible row when live posts change the rows above it,

@@ -19,7 +19,7 @@ import type { Discussion } from "./useDiscussion";
 interface DiscussionRowViewProps {
   row: DiscussionRow;
   discussion: Discussion;
-  onReply: (insightId: string) => void;
+  onReply: ((insightId: string) => void) | undefined;
 }
 
 export function DiscussionRowView({
@@ -28,7 +28,7 @@ export function DiscussionRowView({
   onReply,
 }: DiscussionRowViewProps): ReactElement | undefined {
   const { t } = useTranslation();
-  const { articleId, article, insight, canReply } = discussion;
+  const { articleId, article, insight } = discussion;
   const writerId = article?.author.id;
 
   switch (row.type) {
@@ -61,7 +61,7 @@ export function DiscussionRowView({
           articleId={articleId}
           thread={row.thread}
           isOwnThread={row.isOwnThread}
-          onReply={canReply ? onReply : undefined}
+          onReply={onReply}
         />
       );
     case "detachedWrite":

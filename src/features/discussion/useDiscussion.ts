@@ -5,7 +5,7 @@ import { getArticleKey, useArticleQuery } from "@/features/article/queries";
 import { useViewerInsight, type ViewerInsight } from "@/features/insight/useViewerInsight";
 import { useArticleWrites } from "@/features/writeQueue/useQueuedWrites";
 import type { QueuedWrite } from "@/features/writeQueue/writeQueueStore";
-import { useCurrentUser, useIsSessionExpired } from "@/stores/sessionStore";
+import { useCurrentUser, useIsSessionExpired, useIsSuspended } from "@/stores/sessionStore";
 
 import { dropDiscussion } from "./discussionCache";
 import { getDiscussionState, type DiscussionState } from "./discussionState";
@@ -42,6 +42,7 @@ function useAccessLossCleanup(articleId: string, { data, error }: DiscussionQuer
 export function useDiscussion(articleId: string): Discussion {
   const user = useCurrentUser();
   const isSessionExpired = useIsSessionExpired();
+  const isSuspended = useIsSuspended();
   const { isOffline } = useConnectivityState();
   const article = useArticleQuery(articleId).data;
   const isWriter = article && article.author.id === user?.id;
@@ -69,6 +70,7 @@ export function useDiscussion(articleId: string): Discussion {
   const isArticleHidden = article !== undefined && article.status !== "published";
   const canReply =
     insight !== undefined &&
+    !isSuspended &&
     !isInsightRejected &&
     !isArticleHidden &&
     REPLYING_STATES.includes(state);

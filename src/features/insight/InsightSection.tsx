@@ -4,11 +4,13 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import type { Schemas } from "@/api";
 import { AppButton, AppText } from "@/components/primitives";
 import { CardSegment } from "@/features/discussion/CardSegment";
+import { SuspensionNotice } from "@/features/safety";
 import { QueuedWriteCard } from "@/features/writeQueue/QueuedWriteCard";
 import { QueuePausedNotice } from "@/features/writeQueue/QueuePausedNotice";
 import { useArticleWrites } from "@/features/writeQueue/useQueuedWrites";
 import { useTranslation } from "@/i18n";
 import { useAppNavigation } from "@/navigation";
+import { useIsSuspended } from "@/stores/sessionStore";
 import { spacing } from "@/theme";
 
 import { InsightBox } from "./InsightBox";
@@ -25,12 +27,21 @@ interface InsightSectionProps {
 export function InsightSection({ article, inputRef }: InsightSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isSuspended = useIsSuspended();
   const insight = useViewerInsight(article.id, article.viewerInsight);
   const refusedInsights = useArticleWrites(article.id).filter(
     ({ type, refusal }) => type === "insight" && refusal,
   );
   const isRejected = insight?.status === "flagged" || insight?.status === "removed";
 
+  if (isSuspended && !insight) {
+    return (
+      <View style={styles.section}>
+        <SuspensionNotice />
+        <UnsendableInsightCard articleId={article.id} />
+      </View>
+    );
+  }
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
