@@ -1,20 +1,23 @@
-import { renderScreen, SAMPLE_ARTICLES, SAMPLE_USERS } from "@test/support";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { pressButton, renderScreen, SAMPLE_ARTICLES, SAMPLE_USERS } from "@test/support";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { StyleSheet } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { createJournalBackend, INSIGHT_TEXT } from "../journal/journalSetup";
+import { queryClient } from "@/api";
+
+import {
+  createJournalBackend,
+  INSIGHT_TEXT,
+  openEntryMenu,
+  renderJournal,
+} from "../journal/journalSetup";
 
 async function renderShareScreen(fields = {}, options = {}) {
   const { backend, insights } = createJournalBackend([fields]);
   const [{ id: insightId, articleId }] = insights;
   const deviceOptions = { user: SAMPLE_USERS.member, backend, ...options };
   return renderScreen("ShareInsight", { insightId, articleId }, deviceOptions);
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 function getInsightFontSize() {
@@ -78,6 +81,17 @@ it("copies the article's link", async () => {
 
   expect(await screen.findByText("Link copied")).toBeOnTheScreen();
   expect(setStringAsync).toHaveBeenCalledWith(SAMPLE_ARTICLES.health.url);
+});
+
+it("shares a journal entry offline, although its article is not cached", async () => {
+  const { backend } = await renderJournal([{}]);
+  await openEntryMenu();
+  await act(async () => backend.setOnline(false));
+  queryClient.removeQueries({ queryKey: ["article"] });
+
+  fireEvent.press(await screen.findByText("Share"));
+
+  expect(await screen.findByText("asimon.example/a/sample1")).toBeOnTheScreen();
 });
 
 it.each([
