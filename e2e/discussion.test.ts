@@ -121,7 +121,7 @@ test("keeps a queued reply and a draft through an expired session", async ({ ser
 
   await app.goOnline();
   await app.page.getByRole("heading", { name: "Sign in again" }).waitFor();
-  await app.page.getByRole("button", { name: "Sign in" }).first().tap();
+  await app.page.getByRole("button", { name: "Sign in" }).tap();
   const response = app.page.waitForResponse(
     (response) => response.url().endsWith("/replies") && response.ok(),
   );

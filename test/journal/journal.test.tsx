@@ -34,6 +34,7 @@ describe("states", () => {
     await act(() => expireSession(useSessionStore.getState().token));
 
     expect(screen.getByRole("heading", { name: "Sign in again" })).toBeOnTheScreen();
+    expect(screen.getAllByRole("button", { name: "Sign in" })).toHaveLength(1);
   });
 
   it("leads from an empty journal to the feed", async () => {

@@ -1,3 +1,5 @@
+import type { Locator } from "@playwright/test";
+
 import { createTestInsight, createTestUser } from "../../../server/test/support/factories.ts";
 import { getInsightInput } from "../../support/discussion.ts";
 import type { Scenes } from "../scene.ts";
@@ -6,6 +8,13 @@ const TEXTS = {
   en: { short: "Roots", full: "What looks solid is only moving too slowly for me to notice." },
   he: { short: "ירח", full: "מה שנראה לי קבוע פשוט זז לאט מכדי שאשים לב." },
 };
+
+/** A capture resizes the page, which would leave the end of the article off screen. */
+async function keepInView(locator: Locator): Promise<void> {
+  await locator.evaluate((element) => {
+    new ResizeObserver(() => element.scrollIntoView()).observe(document.body);
+  });
+}
 
 export const scenes: Scenes = {
   async box({ server, loadSample, openApp, capture, language, t }) {
@@ -24,7 +33,7 @@ export const scenes: Scenes = {
     };
     for (const [name, text] of Object.entries(states)) {
       await getInsightInput(app).fill(text);
-      await sendButton.scrollIntoViewIfNeeded();
+      await keepInView(sendButton);
       await capture(`insight-${name}`);
     }
   },
@@ -36,7 +45,7 @@ export const scenes: Scenes = {
       await createTestInsight(server, { article, user, status, text: TEXTS[language].full });
       const params = { articleId: article.id, focusInsight: true };
       const { page } = await openApp({ user, route: { name: "Article", params } });
-      await page.getByText(t("insight.savedToJournal")).waitFor();
+      await keepInView(page.getByText(t("insight.savedToJournal")));
       await capture(`insight-${status}`);
     }
   },

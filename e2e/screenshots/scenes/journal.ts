@@ -100,9 +100,8 @@ export const scenes: Scenes = {
     await capture("journal-empty");
   },
 
-  async expiredSession({ language, openApp, capture, t }) {
-    const { title, queued } = TEXTS[language];
-    const stores = { ...createQueueStores(queued, title), session: { accountId: randomUUID() } };
+  async expiredSession({ openApp, capture, t }) {
+    const stores = { session: { accountId: randomUUID() } };
     const { page } = await openApp({ route, stores });
     await page.getByRole("heading", { name: t("signIn.email.expiredTitle") }).waitFor();
     await capture("journal-expired-session");

@@ -5,6 +5,7 @@ import { ScreenTitle } from "@/components/shared";
 import { RefusedRepliesNotice } from "@/features/writeQueue";
 import { QueuePausedNotice } from "@/features/writeQueue/QueuePausedNotice";
 import { useTranslation } from "@/i18n";
+import { useIsSignedIn } from "@/stores/sessionStore";
 import { spacing } from "@/theme";
 
 interface JournalHeaderProps {
@@ -13,11 +14,12 @@ interface JournalHeaderProps {
 
 export function JournalHeader({ children }: JournalHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isSignedIn = useIsSignedIn();
 
   return (
     <View style={styles.header}>
       <ScreenTitle title={t("common.tabs.journal")} />
-      <QueuePausedNotice />
+      {isSignedIn && <QueuePausedNotice />}
       <RefusedRepliesNotice />
       {children}
     </View>

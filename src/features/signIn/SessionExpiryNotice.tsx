@@ -7,6 +7,9 @@ import { useIsSessionExpired } from "@/stores/sessionStore";
 
 import { useRequireSignIn } from "./useRequireSignIn";
 
+// These screens explain an expired session themselves.
+const EXPLAINING_ROUTE_NAMES: (string | undefined)[] = ["SignIn", "Discussion", "Journal"];
+
 /** Offers sign-in when the session expires, without leaving the screen the user is on. */
 export function SessionExpiryNotice(): null {
   const { t } = useTranslation();
@@ -15,9 +18,8 @@ export function SessionExpiryNotice(): null {
   const isExpired = useIsSessionExpired();
 
   useEffect(() => {
-    const isSigningIn =
-      navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "SignIn";
-    if (isExpired && !isSigningIn) {
+    const routeName = navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined;
+    if (isExpired && !EXPLAINING_ROUTE_NAMES.includes(routeName)) {
       showSnackbar(t("signIn.sessionExpired"), {
         label: t("common.signIn"),
         onPress: () => requireSignIn(),

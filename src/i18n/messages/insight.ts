@@ -11,7 +11,7 @@ export const insight = defineMessages({
     savedToJournal: "Saved to your journal",
     openDiscussion: "Open the discussion",
     flaggedMessage:
-      "Someone on our team will read it. For now only you can see it, and the discussion opens once it's approved.",
+      "Someone on our team will read your insight. For now only you can see it, and the discussion opens once it's approved.",
     menu: "Options for your insight",
     share: "Share",
     edit: {
