@@ -66,10 +66,10 @@ export function isReplyVisible(viewerId: ViewerId, alias: string): Sql {
 
 /**
  * The viewer can see the replies under the insight. A block hides the whole thread; an insight
- * that was posted and is not posted now keeps its thread, under a placeholder.
+ * that was posted and is not public now keeps its thread, under a placeholder.
  */
 export function isThreadVisible(viewerId: ViewerId, alias: string): Sql {
   const insight = raw(alias);
   return sql`(${insight}.user_id = ${viewerId} OR (${insight}.posted_at IS NOT NULL
-    AND (${insight}.user_id IS NULL OR ${isUserVisible(viewerId, sql`${insight}.user_id`)})))`;
+    AND (${insight}.user_id IS NULL OR ${isNotBlocked(viewerId, sql`${insight}.user_id`)})))`;
 }

@@ -16,13 +16,13 @@ export interface StatusChange {
   wasEverPosted: boolean;
 }
 
-export interface ListenerCallbacks {
+interface ListenerCallbacks {
   onChange(change: StatusChange): void;
   /** Changes that were announced while the connection was down are lost. */
   onReconnect(): void;
 }
 
-export interface Listener {
+interface Listener {
   close(): Promise<void>;
 }
 
@@ -43,8 +43,13 @@ export async function startListener(
     });
     client.on("error", (err) => logger.warn({ err }, "listener connection failed"));
     client.on("notification", ({ payload }) => payload && onChange(JSON.parse(payload)));
-    await client.connect();
-    await client.query("LISTEN status_changes");
+    try {
+      await client.connect();
+      await client.query("LISTEN status_changes");
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     client.once("end", reconnect);
   }
 

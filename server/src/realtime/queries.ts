@@ -11,7 +11,7 @@ import type { Reply } from "../features/replies/schemas.ts";
 import type { ItemStatusFrame, ServerFrame } from "./frames.ts";
 import type { StatusChange } from "./listener.ts";
 
-export interface ChangedItem {
+interface ChangedItem {
   status: ItemStatusFrame["status"];
   threadId: string;
   /** What subscribers receive when `status` is posted. */
@@ -32,7 +32,7 @@ export async function findChangedItem(
 
   const row = await database.queryRow<{ status: ChangedItem["status"]; thread: ThreadRow }>(sql`
     SELECT i.status,
-      (SELECT to_json(thread) FROM (SELECT ${listThreadColumns(null)}) thread) AS thread
+      (SELECT to_json(thread) FROM (SELECT ${listThreadColumns(sql`i.status = 'posted'`)}) thread) AS thread
     FROM insights i WHERE i.id = ${id}`);
   if (!row) return undefined;
   const insight = createThread(row.thread);

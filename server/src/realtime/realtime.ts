@@ -11,11 +11,11 @@ import { CLOSE_CODES, createConnection, sendHeartbeat, type Connection } from ".
 import { authorizeConnections, deliverChange, isCandidate } from "./delivery.ts";
 import { startListener, type StatusChange } from "./listener.ts";
 
-export const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
+const HEARTBEAT_INTERVAL_MS = 25 * SECOND_MS;
 export const MAX_FRAME_BYTE_COUNT = 1024;
 const SOCKET_RATE_LIMIT: RateLimit = { name: "socket", maxCount: 60, windowSeconds: 60 };
 
-export interface Realtime {
+interface Realtime {
   close(): Promise<void>;
 }
 

@@ -5,6 +5,7 @@ import {
   createTestArticle,
   createTestInsight,
   createTestReply,
+  createTestUser,
 } from "../support/factories.ts";
 import {
   createDiscussion,
@@ -64,6 +65,19 @@ describe("insights", () => {
       author: null,
       text: null,
       replies: { items: [{ text: reply.text }] },
+    });
+  });
+
+  it("keeps replies under a placeholder when the insight's author is suspended", async () => {
+    const { article, reader } = await createDiscussion(server);
+    const user = await createTestUser(server, { suspensionRuleId: "hate" });
+    const insight = await createTestInsight(server, { article, user });
+    const reply = await createTestReply(server, { insight, user: reader });
+    expect(await getThread(reader, insight)).toMatchObject({
+      status: "removed",
+      author: null,
+      text: null,
+      replies: { items: [{ id: reply.id }] },
     });
   });
 

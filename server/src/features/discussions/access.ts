@@ -9,7 +9,7 @@ import {
 import { ApiError } from "../../http/errors.ts";
 import { createArticleUnavailableError } from "../articles/queries.ts";
 
-export interface DiscussionAccess {
+interface DiscussionAccess {
   articleId: string;
   /** False while the article is flagged or removed, when its discussion takes no posts. */
   isOpen: boolean;

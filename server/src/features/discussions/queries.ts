@@ -3,10 +3,10 @@ import type { Queryable } from "../../database/database.ts";
 import {
   hasDiscussionAccess,
   isArticlePublic,
+  isPostPublic,
   isReplyVisible,
   isThreadVisible,
   selectAccessInsightId,
-  type ViewerId,
 } from "../../database/visibility.ts";
 import { createPage, PAGE_SIZE } from "../../http/pagination.ts";
 import { selectInsightCount } from "../articles/queries.ts";
@@ -26,11 +26,11 @@ interface DiscussionRow extends Omit<Discussion, "items" | "nextCursor"> {
 }
 
 /** The columns of a `Thread` without its replies, from the insights row `i`. */
-export function listThreadColumns(viewerId: ViewerId): Sql {
-  const isShown = sql`(i.status = 'posted' OR (i.status = 'pending' AND i.user_id = ${viewerId}))`;
+export function listThreadColumns(isShown: Sql): Sql {
+  // A posted insight that is not shown belongs to a person whom a moderator has removed.
   return sql`i.id, i.sequence_number AS "sequenceNumber", i.created_at AS "createdAt",
-    CASE WHEN ${isShown} OR i.status IN ('withdrawn', 'removed') THEN i.status ELSE 'hidden' END
-      AS status,
+    CASE WHEN ${isShown} OR i.status = 'withdrawn' THEN i.status
+      WHEN i.status IN ('removed', 'posted') THEN 'removed' ELSE 'hidden' END AS status,
     CASE WHEN ${isShown} THEN i.text END AS text,
     CASE WHEN ${isShown} THEN ${selectAuthor(sql`i.user_id`)} END AS author`;
 }
@@ -41,12 +41,12 @@ function selectPageInsights(viewerId: string, position: number | null): Sql {
   const hasVisibleReply = sql`EXISTS (
     SELECT FROM replies r WHERE r.insight_id = i.id AND ${isReplyVisible(viewerId, "r")} OFFSET 0)`;
   return sql`
-    SELECT * FROM insights WHERE id = access.id AND ${position === null}
+    SELECT *, true AS is_shown FROM insights WHERE id = access.id AND ${position === null}
     UNION ALL
-    (SELECT * FROM insights i
+    (SELECT * FROM insights i, LATERAL (SELECT ${isPostPublic(viewerId, "i")} AS is_shown OFFSET 0) s
       WHERE i.article_id = a.id AND i.id IS DISTINCT FROM access.id
         AND i.sequence_number < ${position ?? Number.MAX_SAFE_INTEGER}
-        AND ${isThreadVisible(viewerId, "i")} AND (i.status = 'posted' OR ${hasVisibleReply})
+        AND (s.is_shown OR (${isThreadVisible(viewerId, "i")} AND ${hasVisibleReply}))
       ORDER BY i.sequence_number DESC LIMIT ${raw(String(PAGE_SIZE + 1))})`;
 }
 
@@ -71,7 +71,7 @@ export async function findDiscussion(
       access.id IS NOT NULL AND ${isArticlePublic(viewerId, "a")} AS "canReply",
       access.id AS "accessInsightId",
       (SELECT json_agg(thread) FROM (
-        SELECT ${listThreadColumns(viewerId)},
+        SELECT ${listThreadColumns(sql`i.is_shown`)},
           (SELECT json_agg(reply) FROM (${replies}) reply) AS replies
         FROM (${selectPageInsights(viewerId, position)}) i
       ) thread) AS threads

@@ -42,7 +42,7 @@ export const cardColumns = sql`a.id, a.topic_id AS "topicId",
   a.word_count AS "wordCount", a.published_at AS "publishedAt",
   ${selectAuthor(sql`a.author_id`)} AS author`;
 
-export interface WriterCardRequest {
+interface WriterCardRequest {
   viewer: (LanguageSettings & { id: string }) | null;
   /** Selects the writers' ids. */
   writerIds: Sql;

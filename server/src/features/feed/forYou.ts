@@ -27,7 +27,7 @@ import {
   topicStreamSchema,
 } from "./topicMix.ts";
 
-export const FOR_YOU_PAGE_SIZE = 12;
+const FOR_YOU_PAGE_SIZE = 12;
 
 /** The state of one paging run, carried in its cursor. It reads the unseen cards, then the seen. */
 const pagingRunSchema = z.object({

@@ -117,7 +117,7 @@ export async function listUnseenCandidates(
   return candidates ?? [];
 }
 
-export interface SeenCandidateRequest {
+interface SeenCandidateRequest {
   topicIds: TopicId[];
   startedAt: string;
   position: TimePosition;

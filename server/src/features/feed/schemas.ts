@@ -12,7 +12,7 @@ import { chosenTopicsSchema } from "../me/schemas.ts";
 
 const MAX_GUEST_HISTORY_LENGTH = 5000;
 
-export const cardSchema = z
+const cardSchema = z
   .object({
     id: idSchema,
     topicId: topicIdSchema,

@@ -17,7 +17,7 @@ import { joinTargetOf } from "../moderation/targets.ts";
 import { MAX_POST_COUNT } from "./schemas.ts";
 
 /** Both bounds are exclusive. */
-export interface NotificationRange {
+interface NotificationRange {
   after: Sql;
   before: TimePosition;
 }
