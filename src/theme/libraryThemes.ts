@@ -1,5 +1,6 @@
 import type { Theme as NavigationTheme } from "@react-navigation/native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+// Paper's Babel plugin cannot map MD3LightTheme or MD3DarkTheme: either would bundle all of Paper.
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import type { Direction } from "@/utils/direction";
 
@@ -11,13 +12,13 @@ export function createPaperTheme(
   { colorScheme, colors }: AppTheme,
   direction: Direction,
 ): MD3Theme {
-  const baseTheme = colorScheme === "dark" ? MD3DarkTheme : MD3LightTheme;
   const fontFamily = FONT_FAMILIES.regular[direction];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: colorScheme === "dark",
     fonts: configureFonts({ config: { fontFamily, fontWeight: "400", letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onBackground: colors.onSurface,
       onPrimaryContainer: colors.primary,
