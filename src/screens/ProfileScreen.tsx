@@ -15,7 +15,7 @@ import { useSafetyMenuItems } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 import type { ScreenProps } from "@/navigation";
 
-export function ProfileScreen({ route }: ScreenProps<"Profile">): ReactElement {
+export function ProfileScreen({ route, navigation }: ScreenProps<"Profile">): ReactElement {
   const { t } = useTranslation();
   const { userId } = route.params;
   const query = useProfileQuery(userId);
@@ -34,6 +34,10 @@ export function ProfileScreen({ route }: ScreenProps<"Profile">): ReactElement {
           tone="neutral"
           title={t("profile.unavailableTitle")}
           message={t("profile.unavailableMessage")}
+          action={{
+            label: t("article.backToFeed"),
+            onPress: () => navigation.popTo("Tabs", { screen: "Feed" }),
+          }}
         />
       </Screen>
     );

@@ -14,7 +14,7 @@ export const profile = defineMessages({
     emptyMessage: "Follow to see the first one when it's published.",
     ownEmptyMessage: "One idea, a few hundred words. Yours will appear here.",
     unavailableTitle: "This profile isn't available",
-    unavailableMessage: "There is nothing to show here.",
+    unavailableMessage: "There are more writers to meet in your feed.",
     edit: {
       title: "Edit profile",
       subtitle: "Readers see this beside your articles and insights.",
@@ -39,7 +39,7 @@ export const profile = defineMessages({
     emptyMessage: "אפשר לעקוב ולראות את הראשון ברגע שיתפרסם.",
     ownEmptyMessage: "רעיון אחד, כמה מאות מילים. המאמרים שלך יופיעו כאן.",
     unavailableTitle: "הפרופיל הזה לא זמין",
-    unavailableMessage: "אין כאן מה להציג.",
+    unavailableMessage: "בפיד מחכים לך רעיונות של אנשים אחרים.",
     edit: {
       title: "עריכת הפרופיל",
       subtitle: "הפרטים האלה מופיעים לצד המאמרים והתובנות שלך.",
