@@ -34,6 +34,5 @@ document.head.appendChild(document.createElement("style")).textContent = `
   }
   input, textarea { outline: none; }
   textarea { field-sizing: content; }
-  /* The equivalent of disableIntervalMomentum: a fling moves a pager by one page. */
   * { scroll-snap-stop: always; }
 `;

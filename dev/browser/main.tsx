@@ -10,6 +10,7 @@ import { getDevApiUrl } from "../apiAddress";
 import { addPhotoFiles } from "../fakePhotos";
 import { createBrowserServices } from "./browserServices";
 import { fileStorage, loadKeptFiles } from "./files";
+import { limitPagerMomentum } from "./pagerMomentum";
 import { createPreviewBackend } from "./previewBackend";
 
 const API_KEY = "asimon.dev.api";
@@ -29,6 +30,8 @@ const services = {
   ...createBrowserServices(apiSetting ?? getDevApiUrl(location.href)),
   ...(isFakeApi && addPhotoFiles(createPreviewBackend(), fileStorage)),
 };
+
+addEventListener("touchstart", limitPagerMomentum, { capture: true });
 
 // react-native-web resolves start and end styles from the nearest `dir` prop.
 const directionProps = { dir: previewDirection };
