@@ -6,13 +6,15 @@ import { Ring } from "@/components/shared";
 import { useTranslation } from "@/i18n";
 import { spacing, useAppTheme } from "@/theme";
 
-// Below this height the hero shrinks, so that both languages are visible without scrolling.
+// Below this height, divided by the text scale, the hero shrinks, so that both languages stay in view.
 const COMPACT_WINDOW_HEIGHT = 660;
+const MAX_TAGLINE_SCALE = 1.5;
 
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.hero, isCompact && styles.compactHero]}>
@@ -20,7 +22,9 @@ export function WelcomeHero(): ReactElement {
       <AppText variant="display" role="heading">
         {t("common.appName")}
       </AppText>
-      <AppText variant={isCompact ? "article" : "lead"}>{t("onboarding.tagline")}</AppText>
+      <AppText variant={isCompact ? "article" : "lead"} maxFontSizeMultiplier={MAX_TAGLINE_SCALE}>
+        {t("onboarding.tagline")}
+      </AppText>
     </View>
   );
 }
