@@ -32,13 +32,33 @@ function startUploading(): () => void {
   };
 }
 
+/** Uploads whenever events are pending, until the returned function is called. */
+function watchPendingEvents(): () => void {
+  let stopUploading: (() => void) | undefined;
+
+  function updateUploading(): void {
+    if (useReadEventStore.getState().pendingEvents.length > 0) {
+      stopUploading ??= startUploading();
+    } else {
+      stopUploading?.();
+      stopUploading = undefined;
+    }
+  }
+
+  updateUploading();
+  const unsubscribe = useReadEventStore.subscribe(updateUploading);
+  return () => {
+    unsubscribe();
+    stopUploading?.();
+  };
+}
+
 export function ReadEventUploader(): null {
   const { isOffline } = useConnectivityState();
-  const hasPendingEvents = useReadEventStore((state) => state.pendingEvents.length > 0);
 
   useEffect(() => {
-    if (hasPendingEvents && !isOffline) return startUploading();
-  }, [hasPendingEvents, isOffline]);
+    if (!isOffline) return watchPendingEvents();
+  }, [isOffline]);
 
   return null;
 }
