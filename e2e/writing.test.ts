@@ -77,6 +77,8 @@ test("publishes a Hebrew article with a photo for another user", async ({ server
   const content = readerPage.getByTestId("article-content");
   await expect(content.getByRole("heading", { name: title })).toHaveCSS("direction", "rtl");
   await expect(content.getByText(caption)).toBeVisible();
+  // The image loads only once it is in view.
+  await content.locator("img").scrollIntoViewIfNeeded();
   await expect(content.locator("img")).toHaveJSProperty("naturalWidth", 1200);
   await expect(content.locator("img")).toHaveJSProperty("naturalHeight", 1600);
 });
