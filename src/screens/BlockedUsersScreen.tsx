@@ -5,6 +5,7 @@ import { AppText } from "@/components/primitives";
 import {
   Divider,
   EmptyState,
+  OfflineBanner,
   PagedList,
   QueryState,
   Screen,
@@ -30,11 +31,14 @@ export function BlockedUsersScreen(): ReactElement {
             renderItem={({ item }) => <BlockedUserRow block={item} />}
             ItemSeparatorComponent={Divider}
             ListHeaderComponent={
-              pages[0]?.items.length ? (
-                <AppText variant="secondary" color="onSurfaceVariant" style={styles.introduction}>
-                  {t("safety.blocked.introduction")}
-                </AppText>
-              ) : null
+              <>
+                <OfflineBanner />
+                {pages[0]?.items.length ? (
+                  <AppText variant="secondary" color="onSurfaceVariant" style={styles.introduction}>
+                    {t("safety.blocked.introduction")}
+                  </AppText>
+                ) : null}
+              </>
             }
             ListEmptyComponent={
               <EmptyState

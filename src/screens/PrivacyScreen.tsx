@@ -7,6 +7,7 @@ import { useTranslation } from "@/i18n";
 const SECTIONS = [
   { id: "tracking", icon: "eye-off-outline" },
   { id: "account", icon: "account-outline" },
+  { id: "email", icon: "email-outline" },
   { id: "reading", icon: "book-open-outline" },
   { id: "writing", icon: "feather" },
   { id: "checks", icon: "shield-check-outline" },

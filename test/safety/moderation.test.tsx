@@ -7,6 +7,7 @@ import {
   getCurrentRouteName,
   pressButton,
   renderScreen,
+  SAMPLE_ARTICLES,
   SAMPLE_USERS,
 } from "@test/support";
 
@@ -159,4 +160,15 @@ describe("an appeal", () => {
 
     expect(await screen.findByText("Appeal under review")).toBeOnTheScreen();
   });
+});
+
+it("tells a suspended writer on their own article", async () => {
+  const user = { ...SAMPLE_USERS.writer, suspensionRuleId: "advertising" };
+  const article = SAMPLE_ARTICLES.health;
+
+  await renderScreen("Article", { articleId: article.id }, { user });
+
+  await screen.findByRole("heading", { name: article.title });
+  // One notice is above the article, and one replaces the insight box.
+  expect(screen.getAllByText(/Your writing is suspended/)).toHaveLength(2);
 });

@@ -131,6 +131,32 @@ export const scenes: Scenes = {
     await capture("appeal-declined");
   },
 
+  async suspendedWriter({ server, loadSample, openApp, capture, t }) {
+    const { reader, ownArticle } = await loadSample();
+    await postDecision(await createTestModerator(server), toTarget("user", reader), "remove");
+
+    const { page } = await openApp({
+      user: reader,
+      route: { name: "Article", params: { articleId: ownArticle.id } },
+    });
+    await page
+      .getByRole("button", { name: t("safety.appeal.action") })
+      .first()
+      .waitFor();
+    await page.getByTestId("article-content").locator("img").first().waitFor();
+    await capture("suspended-article");
+  },
+
+  async removedArticle({ server, loadSample, openApp, capture }) {
+    const { reader, ownArticle } = await loadSample();
+    const target = toTarget("article", ownArticle);
+    await postDecision(await createTestModerator(server), target, "remove");
+
+    const { page } = await openApp({ user: reader, route: { name: "Appeal", params: target } });
+    await page.getByRole("textbox").waitFor();
+    await capture("appeal-article");
+  },
+
   async appealStates({ server, openApp, capture, captureRequestStates, t, language }) {
     const user = await createTestUser(server, { uiLanguage: language });
     const options = { user, route: { name: "Appeal", params: UNKNOWN_TARGET } } as const;

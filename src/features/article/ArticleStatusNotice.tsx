@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/shared";
-import { RemovalNotice } from "@/features/safety";
+import { RemovalNotice, SuspensionNotice } from "@/features/safety";
 import { useTranslation } from "@/i18n";
 
 import type { Article } from "./queries";
@@ -18,7 +18,7 @@ export function ArticleStatusNotice({
 }: ArticleStatusNoticeProps): ReactElement | null {
   const { t } = useTranslation();
 
-  if (article.status === "published") return null;
+  if (article.status === "published") return isOwnArticle ? <SuspensionNotice /> : null;
   if (!isOwnArticle) {
     return <Notice tone="warning" icon="eye-off-outline" message={t("article.hidden")} />;
   }

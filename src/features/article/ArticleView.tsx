@@ -30,6 +30,7 @@ export function ArticleView({ article }: ArticleViewProps): ReactElement {
   const navigation = useAppNavigation();
   const { id: articleId, author, translation } = article;
   const isOwnArticle = useCurrentUser()?.id === author.id;
+  const isAuthorHidden = !author.displayName;
   const translationsOn = usePreferencesStore((state) => state.translationsOn);
   const [isTranslated, setIsTranslated] = useState(translationsOn && !isOwnArticle);
   const displayedArticle = isTranslated ? { ...article, ...translation } : article;
@@ -42,6 +43,7 @@ export function ArticleView({ article }: ArticleViewProps): ReactElement {
 
   useEffect(() => recordReadEvent(articleId, "opened"), [articleId]);
 
+  const openProfile = (): void => navigation.navigate("Profile", { userId: author.id });
   const bylineAction = isOwnArticle ? (
     <AppButton
       variant="tonal"
@@ -79,8 +81,8 @@ export function ArticleView({ article }: ArticleViewProps): ReactElement {
       <ArticleStatusNotice article={article} isOwnArticle={isOwnArticle} />
       <ArticleContent
         article={displayedArticle}
-        isPrivate={article.status !== "published"}
-        onAuthorPress={() => navigation.navigate("Profile", { userId: author.id })}
+        isPrivate={isAuthorHidden || article.status !== "published"}
+        onAuthorPress={isAuthorHidden ? undefined : openProfile}
         bylineAction={bylineAction}
         notice={
           translation && (

@@ -16,11 +16,13 @@ interface BylineProps {
 export function Byline({ authorName, publishedAt, onPress, action }: BylineProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  // A suspension clears the name. Only the author and moderators then receive the article.
+  const name = authorName || t("safety.unnamedMember");
   const author = (
     <>
-      <Avatar name={authorName} />
+      <Avatar name={name} />
       <View style={styles.text}>
-        <AppText variant="secondaryStrong">{authorName}</AppText>
+        <AppText variant="secondaryStrong">{name}</AppText>
         {publishedAt ? (
           <AppText variant="caption" color="onSurfaceVariant">
             {formatDate(publishedAt)}

@@ -12,7 +12,12 @@ export const privacy = defineMessages({
     account: {
       title: "Your account",
       message:
-        "Accounts are for ages 16 and up. We keep your email address, name, bio, settings, follows and blocks, and your Google account's ID if you use it. We email you only sign-in codes, through a mail provider. Others see your name, bio and follower count, never your email.",
+        "Asimon is for ages 16 and up. We keep your name, bio, settings, follows and blocks, and your Google account's ID if you use it. Others see your name, bio and follower count.",
+    },
+    email: {
+      title: "Your email address",
+      message:
+        "We keep it to sign you in, and send you only sign-in codes, through a mail provider. Other members never see it.",
     },
     reading: {
       title: "What you read",
@@ -56,7 +61,12 @@ export const privacy = defineMessages({
     account: {
       title: "החשבון שלך",
       message:
-        "אפשר לפתוח חשבון מגיל 16. אנחנו שומרים את כתובת האימייל, השם, התיאור, ההגדרות, המעקבים והחסימות שלך, ואת מזהה חשבון Google אם השתמשת בו. לאימייל נשלחים רק קודי כניסה, דרך ספק דואר. אחרים רואים את השם, התיאור ומספר העוקבים, ולעולם לא את האימייל.",
+        "אסימון מיועד לגיל 16 ומעלה. אנחנו שומרים את השם, התיאור, ההגדרות, המעקבים והחסימות שלך, ואת מזהה חשבון Google אם השתמשת בו. אחרים רואים את השם, התיאור ומספר העוקבים.",
+    },
+    email: {
+      title: "כתובת האימייל שלך",
+      message:
+        "אנחנו שומרים אותה לצורך הכניסה, ושולחים אליה רק קודי כניסה, דרך ספק דואר. היא לא מוצגת לאחרים.",
     },
     reading: {
       title: "מה שקראת",

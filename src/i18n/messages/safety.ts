@@ -2,7 +2,7 @@ import { defineMessages } from "../defineMessages";
 
 export const safety = defineMessages({
   en: {
-    unnamedMember: "Former member",
+    unnamedMember: "Inactive account",
     report: {
       action: "Report",
       title: "Which rule does this break?",
