@@ -129,6 +129,7 @@ export const scenes: Scenes = {
       const app = await openApp({ user, route: toRoute(article) });
       await getVisibleText(app, t(`discussion.states.${name}.title`)).waitFor();
       await capture(`discussion-${name}`);
+      await app.page.close();
     }
   },
 
@@ -175,6 +176,7 @@ export const scenes: Scenes = {
     const { page } = await openApp({ user, route: { name: "Article", params } });
     await page.getByText(t("rules.advertising.name")).waitFor();
     await capture("insight-suspended");
+    await page.close();
 
     await createTestInsight(server, { article, user, text: texts.insight });
     const app = await openApp({ user, route: toRoute(article) });

@@ -47,6 +47,7 @@ export const scenes: Scenes = {
       const { page } = await openApp({ user, route: { name: "Article", params } });
       await keepInView(page.getByText(t("insight.savedToJournal")));
       await capture(`insight-${status}`);
+      await page.close();
     }
   },
 };
