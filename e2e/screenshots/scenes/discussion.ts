@@ -172,12 +172,6 @@ export const scenes: Scenes = {
       suspensionRuleId: "advertising",
     });
     const article = await createTestArticle(server, { language, title: texts.title });
-    const params = { articleId: article.id, focusInsight: true };
-    const { page } = await openApp({ user, route: { name: "Article", params } });
-    await page.getByText(t("rules.advertising.name")).waitFor();
-    await capture("insight-suspended");
-    await page.close();
-
     await createTestInsight(server, { article, user, text: texts.insight });
     const app = await openApp({ user, route: toRoute(article) });
     await getVisibleText(app, t("rules.advertising.name")).waitFor();

@@ -38,6 +38,18 @@ export const scenes: Scenes = {
     }
   },
 
+  async suspended({ server, loadSample, openApp, capture, language, t }) {
+    const { article } = await loadSample();
+    const user = await createTestUser(server, {
+      uiLanguage: language,
+      suspensionRuleId: "advertising",
+    });
+    const params = { articleId: article.id };
+    const { page } = await openApp({ user, route: { name: "Article", params } });
+    await keepInView(page.getByText(t("rules.advertising.name")));
+    await capture("insight-suspended");
+  },
+
   async written({ server, loadSample, openApp, capture, language, t }) {
     const { article } = await loadSample();
     for (const status of ["posted", "flagged", "removed"] as const) {
