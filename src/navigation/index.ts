@@ -6,3 +6,4 @@ export {
   type RootStackParamList,
   type ScreenProps,
 } from "./routes";
+export { useAndroidBack } from "./useAndroidBack";

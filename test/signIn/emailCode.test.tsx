@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 import { useSignInStore } from "@/features/signIn/signInStore";
 import { useSessionStore } from "@/stores/sessionStore";
@@ -31,6 +32,16 @@ it("resumes the action that opened sign-in", async () => {
   await waitForOrigin();
   expect(onSignedIn).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === "android") {
+  it("returns from the code to the email on the back button", async () => {
+    await openCodeStep();
+
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(member.email);
+  });
+}
 
 it("trims and lowercases a pasted email", async () => {
   const { backend } = await openSignIn();

@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "@/components/primitives";
 import { useTranslation } from "@/i18n";
+import { useAndroidBack } from "@/navigation";
 import { spacing } from "@/theme";
-
-import { useAndroidBack } from "./useAndroidBack";
 
 interface StepButtonsProps extends ComponentProps<typeof AppButton> {
   /** Without it there is no Back button. */

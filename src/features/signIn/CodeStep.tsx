@@ -6,6 +6,7 @@ import { isTransientError, useErrorMessage } from "@/api";
 import { AppSpinner, AppText, RichText, useAnnouncement } from "@/components/primitives";
 import { Notice, ScreenHeader, ScreenTitle, ScrollScreen, useSnackbar } from "@/components/shared";
 import { useTranslation } from "@/i18n";
+import { useAndroidBack } from "@/navigation";
 import { sizes, spacing } from "@/theme";
 
 import { CodeInput } from "./CodeInput";
@@ -29,6 +30,7 @@ export function CodeStep({ codeSentAt }: CodeStepProps): ReactElement {
   const showSnackbar = useSnackbar();
   const email = useSignInStore((state) => state.email);
   const [code, setCode] = useState("");
+  useAndroidBack(returnToEmailStep);
 
   const verification = useMutation({
     mutationFn: verifyCode,
