@@ -139,8 +139,9 @@ test("keeps a reply under a placeholder when the insight is deleted", async ({
   const article = await createTestArticle(server);
   const author = await createTestUser(server, { displayName: "Lia Baron" });
   const insight = await createTestInsight(server, { article, user: author, text: "Walk more." });
-  const { app, user } = await joinDiscussion({ server, openApp }, article);
+  const user = await createTestUser(server);
   const reply = await createTestReply(server, { insight, user });
+  const app = await openApp({ user, route: toRoute(article) });
   await getVisibleText(app, reply.text).waitFor();
 
   await author.delete(`/insights/${insight.id}`);
