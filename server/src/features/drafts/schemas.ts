@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { TEXT_LIMITS } from "../../constants.ts";
+import { ARTICLE_WORD_LIMITS, TEXT_LIMITS } from "../../constants.ts";
 import {
   countSchema,
   createTextSchema,
@@ -54,9 +54,21 @@ export const draftSaveSchema = z
   .meta({ id: "DraftSave" });
 export type DraftSave = z.infer<typeof draftSaveSchema>;
 
-export const draftPublishSchema = z.object({
-  revision: revisionSchema.meta({ description: "The revision that the writer previewed" }),
-});
+export const draftPublishSchema = z
+  .object({
+    revision: revisionSchema.meta({ description: "The revision that the writer previewed" }),
+  })
+  .meta({
+    id: "DraftPublish",
+    description: "The stored draft must be within x-grapheme-limits and x-word-limits",
+    "x-grapheme-limits": {
+      title: TEXT_LIMITS.title,
+      teaser: TEXT_LIMITS.teaser,
+      takeaway: TEXT_LIMITS.takeaway,
+      caption: TEXT_LIMITS.caption,
+    },
+    "x-word-limits": ARTICLE_WORD_LIMITS,
+  });
 
 export const draftSchema = z
   .object({
